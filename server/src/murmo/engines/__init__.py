@@ -1,0 +1,1 @@
+"""Speech and text engines. They know neither the database nor the HTTP API."""
