@@ -1,0 +1,1 @@
+"""Model files on disk: their manifests, discovery and download."""
