@@ -31,7 +31,7 @@ def decode_audio(file: BinaryIO, *, max_seconds: float) -> Samples:
     blocks: list[Samples] = []
     sample_count = 0
     try:
-        with av.open(file, "r", options=_CONTAINER_OPTIONS, metadata_errors="ignore") as container:
+        with av.open(file, "r", options=_CONTAINER_OPTIONS) as container:
             if not container.streams.audio:
                 raise UnreadableAudioError("The file has no audio stream.")
             for block in _resample_frames(container.decode(audio=0)):
