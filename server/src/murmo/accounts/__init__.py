@@ -1,0 +1,1 @@
+"""Sign-in, sessions, data export and account deletion."""

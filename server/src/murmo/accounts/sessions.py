@@ -1,0 +1,54 @@
+"""Session tokens: issuing, checking and revoking them."""
+
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import ColumnElement, delete, func, select
+
+from murmo.accounts.models import AccountSession
+from murmo.core.context import Context, Transaction
+from murmo.core.errors import UnauthorizedError
+
+TOKEN_ALGORITHM = "HS256"
+REVOCATION_CHANNEL = "murmo_session_revoked"
+
+
+@dataclass(frozen=True)
+class Caller:
+    account_id: UUID
+    session_id: UUID
+
+
+def create_session(transaction: Transaction, *, account_id: UUID) -> str:
+    """Return the token of a new session."""
+    session_id = uuid4()
+    transaction.session.add(
+        AccountSession(id=session_id, account_id=account_id, created_at=transaction.get_time())
+    )
+    secret_key = transaction.context.settings.secret_key.get_secret_value()
+    return jwt.encode({"sid": str(session_id)}, secret_key, TOKEN_ALGORITHM)
+
+
+async def authenticate_token(context: Context, token: str) -> Caller:
+    secret_key = context.settings.secret_key.get_secret_value()
+    try:
+        session_id = UUID(jwt.decode(token, secret_key, [TOKEN_ALGORITHM])["sid"])
+    except (jwt.InvalidTokenError, UnicodeError) as error:
+        raise UnauthorizedError("The token is invalid.") from error
+    async with context.engine.connect() as connection:
+        account_id = await connection.scalar(
+            select(AccountSession.account_id).where(AccountSession.id == session_id)
+        )
+    if account_id is None:
+        raise UnauthorizedError("The session is revoked.")
+    return Caller(account_id=account_id, session_id=session_id)
+
+
+async def revoke_sessions(transaction: Transaction, condition: ColumnElement[bool]) -> None:
+    """Delete the matching sessions. On commit, every server process disconnects their sockets."""
+    await transaction.session.execute(
+        delete(AccountSession)
+        .where(condition)
+        .returning(func.pg_notify(REVOCATION_CHANNEL, func.text(AccountSession.id)))
+    )

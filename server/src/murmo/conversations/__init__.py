@@ -1,0 +1,1 @@
+"""Direct conversations, groups and their members."""

@@ -1,0 +1,37 @@
+"""Socket events that the server sends."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+from uuid import UUID
+
+import socketio
+
+from murmo.core.schemas import ResponseModel
+
+PayloadT = TypeVar("PayloadT", bound=ResponseModel)
+
+
+@dataclass(frozen=True)
+class ServerEvent(Generic[PayloadT]):
+    name: str
+    payload_type: type[PayloadT]
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+class EventPublisher:
+    def __init__(self, socket_server: socketio.AsyncServer) -> None:
+        self._socket_server = socket_server
+
+    async def publish(
+        self, event: ServerEvent[PayloadT], payload: PayloadT, *, to: Collection[UUID]
+    ) -> None:
+        """Send `payload` to every connected device of the users in `to`."""
+        # python-socketio broadcasts to everyone when the room list is empty.
+        if not to:
+            return
+        rooms = [get_user_room(user_id) for user_id in to]
+        await self._socket_server.emit(event.name, payload.model_dump(mode="json"), to=rooms)

@@ -1,0 +1,111 @@
+"""Runs queued jobs and periodic sweeps."""
+
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Any, Generic
+
+import procrastinate
+import structlog
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from psycopg_pool import AsyncConnectionPool
+
+from murmo.core.context import Context, get_system_time
+from murmo.core.jobs import ArgumentsT, Job, Queue
+
+logger = structlog.get_logger()
+
+CONCURRENCY_BY_QUEUE = {
+    Queue.DEFAULT: 8,
+    Queue.HISTORY: 2,
+    Queue.SHORT_AUDIO: 4,
+    Queue.LONG_AUDIO: 1,
+}
+HEARTBEAT_SECONDS = 2
+STALLED_WORKER_SECONDS = 10
+MAX_JOB_DURATION = timedelta(minutes=10)
+RESTART_DELAY_SECONDS = 1
+SHUTDOWN_TIMEOUT_SECONDS = 5
+RETRY_STRATEGY = procrastinate.RetryStrategy(max_attempts=5, linear_wait=2)
+
+
+@dataclass(frozen=True)
+class JobHandler(Generic[ArgumentsT]):
+    job: Job[ArgumentsT]
+    handle: Callable[[Context, ArgumentsT], Awaitable[None]]
+
+
+@dataclass(frozen=True)
+class Sweep:
+    """Periodic work. Several processes may run it at once, so it must be idempotent."""
+
+    run: Callable[[Context], Awaitable[object]]
+    interval: timedelta
+
+
+def create_job_queue(database_url: str) -> procrastinate.App:
+    connector = procrastinate.PsycopgConnector(
+        conninfo=database_url, min_size=1, max_size=6, check=AsyncConnectionPool.check_connection
+    )
+    return procrastinate.App(connector=connector)
+
+
+def register_job_handler(context: Context, handler: JobHandler[Any]) -> None:
+    async def run_job(**arguments: Any) -> None:
+        await handler.handle(context, handler.job.arguments_type.model_validate(arguments))
+
+    context.job_queue.task(name=handler.job.name, retry=RETRY_STRATEGY)(run_job)
+
+
+async def consume_queue(context: Context, queue: Queue) -> None:
+    # Procrastinate's worker returns or raises when PostgreSQL is unreachable.
+    while True:
+        try:
+            await context.job_queue.run_worker_async(
+                queues=[queue],
+                name=queue,
+                concurrency=CONCURRENCY_BY_QUEUE[queue],
+                delete_jobs="always",
+                fetch_job_polling_interval=1,
+                update_heartbeat_interval=HEARTBEAT_SECONDS,
+                shutdown_graceful_timeout=SHUTDOWN_TIMEOUT_SECONDS,
+                install_signal_handlers=False,
+            )
+        except Exception:
+            logger.exception("worker_failed", queue=queue)
+        await asyncio.sleep(RESTART_DELAY_SECONDS)
+
+
+async def retry_stalled_jobs(context: Context) -> None:
+    """Requeue the jobs of a killed worker, and those whose status update was lost."""
+    manager = context.job_queue.job_manager
+    stalled_jobs = [
+        *await manager.get_stalled_jobs(seconds_since_heartbeat=STALLED_WORKER_SECONDS),
+        *await manager.get_stalled_jobs(nb_seconds=int(MAX_JOB_DURATION.total_seconds())),
+    ]
+    for job in {job.id: job for job in stalled_jobs}.values():
+        await manager.retry_job(job)
+
+
+@asynccontextmanager
+async def run_worker(context: Context, sweeps: Sequence[Sweep]) -> AsyncIterator[None]:
+    scheduler = AsyncIOScheduler(job_defaults={"misfire_grace_time": None, "coalesce": True})
+    for sweep in [*sweeps, Sweep(retry_stalled_jobs, timedelta(seconds=HEARTBEAT_SECONDS))]:
+        scheduler.add_job(
+            sweep.run,
+            "interval",
+            args=[context],
+            seconds=sweep.interval.total_seconds(),
+            next_run_time=get_system_time(),
+        )
+    scheduler.start()
+    tasks = [asyncio.create_task(consume_queue(context, queue)) for queue in Queue]
+    try:
+        yield
+    finally:
+        scheduler.shutdown(wait=False)
+        for task in tasks:
+            task.cancel()
+        await asyncio.gather(*tasks, return_exceptions=True)

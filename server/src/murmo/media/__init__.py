@@ -1,0 +1,1 @@
+"""Stored audio and images."""

@@ -1,0 +1,1 @@
+"""Sending, reading, changing and enriching messages."""
