@@ -114,6 +114,11 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
+    files: ['e2e/**', 'scripts/**'],
+    // These run in Node, where no bundler inlines process.env.
+    rules: { 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: globals.node },
   },
