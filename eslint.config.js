@@ -7,6 +7,7 @@ const globals = require('globals');
 const FEATURES = [
   'emotions',
   'profile',
+  'moderation',
   'auth',
   'playback',
   'messages',
