@@ -1,0 +1,89 @@
+"""Detection of plans that a later message changed, cancelled or ruled out."""
+
+from collections.abc import Sequence
+
+from murmo.engines.summarization.cues import Cue
+from murmo.engines.summarization.details import DetailKind
+from murmo.engines.summarization.statements import Statement
+from murmo.engines.summarization.types import Candidate
+
+_REVISING_CUES = frozenset({Cue.CHANGE, Cue.CANCELLATION, Cue.OBSTACLE})
+_TENTATIVE_CUES = frozenset({Cue.PROPOSAL, Cue.QUESTION})
+# A correction that names no topic ("make that 8") refers to a message at most this far back.
+_MAX_IMPLICIT_DISTANCE = 10
+_MIN_PLAN_IMPORTANCE = 1.0
+_MIN_EVIDENCE = 3.0
+# One message may revise several, such as a plan and its echo, if their evidence is this close.
+_EVIDENCE_TOLERANCE = 0.75
+
+
+def find_revisions(
+    candidates: Sequence[Candidate], statements: Sequence[Statement]
+) -> dict[int, int]:
+    """Map the index of each superseded message to the index of the one that supersedes it."""
+    revisions: dict[int, int] = {}
+    plan_indexes: list[int] = []
+    for later_index, later in enumerate(statements):
+        if later.importance < _MIN_PLAN_IMPORTANCE:
+            continue
+        evidence = {
+            index: _weigh_content(statements[index], later)
+            + _weigh_context(candidates, statements, index, later_index)
+            for index in plan_indexes
+            if _can_revise(statements[index], later)
+        }
+        threshold = max(_MIN_EVIDENCE, max(evidence.values(), default=0) - _EVIDENCE_TOLERANCE)
+        for index, weight in evidence.items():
+            if weight >= threshold:
+                revisions.setdefault(index, later_index)
+        plan_indexes.append(later_index)
+    return revisions
+
+
+def _can_revise(earlier: Statement, later: Statement) -> bool:
+    if later.cues & _REVISING_CUES:
+        return Cue.QUESTION not in later.cues
+    return not later.cues & _TENTATIVE_CUES and bool(_find_conflicts(earlier, later))
+
+
+def _find_conflicts(earlier: Statement, later: Statement) -> list[DetailKind]:
+    """Return the kinds of detail that both statements give, with a new value in `later`."""
+    return [
+        kind
+        for kind, values in later.details.items()
+        if kind in earlier.details
+        and kind is not DetailKind.NUMBER
+        and values - earlier.details[kind]
+    ]
+
+
+def _weigh_content(earlier: Statement, later: Statement) -> float:
+    """Weigh the evidence that both statements give different versions of one plan."""
+    conflicts = _find_conflicts(earlier, later)
+    shared_word_count = len(earlier.topic_words & later.topic_words)
+    repeats_detail = any(
+        values & earlier.details.get(kind, frozenset()) for kind, values in later.details.items()
+    )
+    return (
+        1.25 * min(shared_word_count, 2)
+        + 0.75 * min(len(conflicts), 2)
+        + 0.5 * (DetailKind.MONEY in conflicts)
+        + 0.75 * repeats_detail
+        + 1.0 * bool(later.cues & _REVISING_CUES)
+        + 0.5 * bool(earlier.cues & _TENTATIVE_CUES)
+        - 1.0 * (Cue.NEWS in earlier.cues)
+    )
+
+
+def _weigh_context(
+    candidates: Sequence[Candidate], statements: Sequence[Statement], index: int, later_index: int
+) -> float:
+    earlier, later = candidates[index], candidates[later_index]
+    if later.parent_index == index:
+        return 2.0
+    is_implicit_correction = (
+        Cue.CHANGE in statements[later_index].cues
+        and len(statements[later_index].topic_words) <= 1
+        and later_index - index <= _MAX_IMPLICIT_DISTANCE
+    )
+    return 0.5 * (earlier.sender == later.sender) + 1.25 * is_implicit_correction

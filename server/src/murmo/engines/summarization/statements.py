@@ -1,0 +1,63 @@
+"""What one text says and how much it matters, regardless of the conversation around it."""
+
+import re
+from dataclasses import dataclass
+
+from murmo.engines.summarization.cues import Cue, find_cues
+from murmo.engines.summarization.details import (
+    DetailKind,
+    Details,
+    extract_details,
+    extract_topic_words,
+)
+
+_CUE_WEIGHTS = {
+    Cue.DECISION: 1.4,
+    Cue.CHANGE: 1.4,
+    Cue.CANCELLATION: 1.4,
+    Cue.OBSTACLE: 0.5,
+    Cue.OBLIGATION: 1.0,
+    Cue.REQUEST: 0.7,
+    Cue.COMMITMENT: 0.3,
+    Cue.LOGISTICS: 0.5,
+    Cue.PAYMENT: 0.6,
+    Cue.ANNOUNCEMENT: 1.3,
+    Cue.NEWS: 1.8,
+    Cue.PROPOSAL: -0.8,
+    Cue.QUESTION: -1.0,
+    Cue.SMALL_TALK: -1.0,
+}
+_DETAIL_WEIGHTS = {
+    DetailKind.TIME: 1.0,
+    DetailKind.DAY: 1.0,
+    DetailKind.MONEY: 1.4,
+    DetailKind.PLACE: 0.6,
+    DetailKind.NUMBER: 0.3,
+}
+_TOPIC_WORD_WEIGHT = 0.3
+_MAX_SCORED_TOPIC_WORDS = 7
+_URL = re.compile(r"https?://\S+")
+
+
+@dataclass(frozen=True)
+class Statement:
+    text: str
+    cues: frozenset[Cue]
+    details: Details
+    topic_words: frozenset[str]
+
+    @property
+    def importance(self) -> float:
+        # "Could you...?" is a request, not an open question.
+        cues = self.cues - {Cue.QUESTION} if Cue.REQUEST in self.cues else self.cues
+        return (
+            sum(weight for cue, weight in _CUE_WEIGHTS.items() if cue in cues)
+            + sum(_DETAIL_WEIGHTS[kind] for kind in self.details)
+            + _TOPIC_WORD_WEIGHT * min(len(self.topic_words), _MAX_SCORED_TOPIC_WORDS)
+        )
+
+
+def parse_statement(text: str) -> Statement:
+    prose = _URL.sub("link", text).replace("’", "'")
+    details, remainder = extract_details(prose)
+    return Statement(text, find_cues(prose), details, extract_topic_words(remainder))
