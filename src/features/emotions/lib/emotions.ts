@@ -1,0 +1,3 @@
+import { emotionColors, type Emotion } from '@/shared/theme';
+
+export const EMOTIONS = Object.keys(emotionColors) as Emotion[];

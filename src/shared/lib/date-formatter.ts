@@ -1,0 +1,86 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { isThisYear } from 'date-fns/isThisYear';
+import type { Locale } from 'date-fns/locale';
+import { de } from 'date-fns/locale/de';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
+import { ja } from 'date-fns/locale/ja';
+import { pt } from 'date-fns/locale/pt';
+import { parseISO } from 'date-fns/parseISO';
+
+const DATE_LOCALES: Record<string, Locale> = { de, en: enUS, es, fr, ja, pt };
+const DAYS_PER_WEEK = 7;
+
+/** A Date or an ISO 8601 string. A string without a time is a local calendar day. */
+type DateInput = Date | string;
+
+export type DateFormatter = {
+  /** 9:32 */
+  formatTime: (date: DateInput) => string;
+  /** 9:32, Yesterday, Sat or Jan 4 */
+  formatListDate: (date: DateInput) => string;
+  /** Today, Yesterday, Saturday or Jan 4 */
+  formatDay: (date: DateInput) => string;
+  /** 2 days ago */
+  formatRelative: (date: DateInput) => string;
+  /** Dec 28 – Jan 3 */
+  formatDateRange: (start: DateInput, end: DateInput) => string;
+};
+
+type DateFormatterOptions = {
+  language: string;
+  /** The device's clock setting, or null to use the convention of `language`. */
+  uses24HourClock: boolean | null;
+  todayLabel: string;
+  yesterdayLabel: string;
+};
+
+function parseDate(date: DateInput): Date {
+  return typeof date === 'string' ? parseISO(date) : date;
+}
+
+export function createDateFormatter({
+  language,
+  uses24HourClock,
+  todayLabel,
+  yesterdayLabel,
+}: DateFormatterOptions): DateFormatter {
+  const createFormat = (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(language, options);
+  const hourCycle = uses24HourClock ? 'h23' : 'h12';
+  const time = createFormat({
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24HourClock === null ? undefined : hourCycle,
+  });
+  const shortWeekday = createFormat({ weekday: 'short' });
+  const longWeekday = createFormat({ weekday: 'long' });
+  const monthAndDay = createFormat({ month: 'short', day: 'numeric' });
+  const fullDate = createFormat({ year: 'numeric', month: 'short', day: 'numeric' });
+
+  const formatDate = (date: Date) => (isThisYear(date) ? monthAndDay : fullDate).format(date);
+
+  function formatByAge(date: Date, todayText: string, weekday: Intl.DateTimeFormat): string {
+    const ageInDays = differenceInCalendarDays(new Date(), date);
+    if (ageInDays <= 0) return todayText;
+    if (ageInDays === 1) return yesterdayLabel;
+    return ageInDays < DAYS_PER_WEEK ? weekday.format(date) : formatDate(date);
+  }
+
+  const formatTime = (date: DateInput) => time.format(parseDate(date));
+
+  return {
+    formatTime,
+    formatListDate: (date) => formatByAge(parseDate(date), formatTime(date), shortWeekday),
+    formatDay: (date) => formatByAge(parseDate(date), todayLabel, longWeekday),
+    formatRelative: (date) =>
+      formatDistanceToNowStrict(Math.min(parseDate(date).getTime(), Date.now() - 1000), {
+        addSuffix: true,
+        locale: DATE_LOCALES[language],
+      }),
+    formatDateRange: (start, end) =>
+      `${monthAndDay.format(parseDate(start))} – ${formatDate(parseDate(end))}`,
+  };
+}

@@ -1,0 +1,104 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { createThemedStyles, radii, sizes, useTheme } from '@/shared/theme';
+
+import { Icon, type IconComponent } from './icon';
+import { PressableScale, type PressableScaleProps } from './pressable-scale';
+import { Text } from './text';
+
+export type RowProps = Omit<PressableScaleProps, 'children'> & {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  /** An avatar. It gives the row a bold, single-line title. */
+  leading?: ReactNode;
+  value?: string;
+  trailing?: ReactNode;
+  destructive?: boolean;
+  /** The default is true for a pressable row that is not destructive and has no `trailing`. */
+  showChevron?: boolean;
+  loading?: boolean;
+};
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  destructive = false,
+  loading = false,
+  onPress,
+  showChevron = Boolean(onPress) && !destructive && !trailing,
+  disabled,
+  style,
+  ...props
+}: RowProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = destructive ? 'danger' : 'text';
+  const lineLimit = leading ? 1 : undefined;
+  const rowStyle = [styles.row, Boolean(leading) && styles.withLeading, style];
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon icon={icon} color={color} />}
+      <View style={styles.texts}>
+        <Text
+          color={color}
+          weight={leading || destructive ? 'bold' : 'medium'}
+          numberOfLines={lineLimit}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="secondaryText" numberOfLines={lineLimit}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {loading && <ActivityIndicator color={colors.secondaryText} />}
+      {showChevron && !loading && <Icon icon={ChevronRight} color="secondaryText" />}
+    </>
+  );
+
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  return (
+    <PressableScale
+      onPress={onPress}
+      pressedScale={0.985}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      dimmed={Boolean(disabled)}
+      style={rowStyle}
+      {...props}
+    >
+      {content}
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.row,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: radii.row,
+    backgroundColor: colors.surface,
+  },
+  withLeading: { gap: 12, paddingHorizontal: 12 },
+  texts: { flex: 1 },
+  value: { maxWidth: '40%' },
+}));

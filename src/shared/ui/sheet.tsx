@@ -1,0 +1,145 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, radii, spacing } from '@/shared/theme';
+
+import { Text } from './text';
+
+export type SheetProps = {
+  visible: boolean;
+  onClose: () => void;
+  title?: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+/**
+ * A bottom sheet as tall as its content. The content renders in a portal, so contexts that a page
+ * provides do not reach it.
+ */
+export function Sheet({ visible, ...props }: SheetProps) {
+  // Each opening mounts a new modal, which animates out when it unmounts.
+  return visible ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({
+  onClose,
+  title,
+  subtitle,
+  leading,
+  footer,
+  children,
+}: Omit<SheetProps, 'visible'>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const modalRef = useRef<BottomSheetModal>(null);
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function handleDismiss() {
+    // The ref is null when the caller hid the sheet, and `onClose` must not run a second time.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      stackBehavior="push"
+      topInset={insets.top + spacing.screen}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={null}
+      handleComponent={SheetHandle}
+      style={styles.sheet}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: Math.max(keyboardHeight, insets.bottom) + 12 }]}
+        >
+          {title ? (
+            <View style={styles.header}>
+              {leading}
+              <View style={styles.titles}>
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="secondary" color="secondaryText">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+            </View>
+          ) : null}
+          {children}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, scheme }) => ({
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: scheme === 'dark' ? colors.conversationBackground : colors.background,
+  },
+  handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: 14 },
+  handle: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.strongFill },
+  content: { gap: spacing.row, paddingHorizontal: spacing.screen },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingBottom: 6 },
+  titles: { flex: 1, gap: 2 },
+  footer: { gap: spacing.row, paddingTop: spacing.row },
+}));

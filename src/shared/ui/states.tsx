@@ -1,0 +1,129 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useErrorMessage } from '@/shared/lib/use-error-message';
+import { createThemedStyles, radii, spacing, type Emotion } from '@/shared/theme';
+
+import { PillButton } from './button';
+import { Icon } from './icon';
+import { Orb } from './orb/orb';
+import { HALO_OVERFLOW } from './orb/orb-halo';
+import { Text } from './text';
+
+type EmptyStateProps = {
+  emotion?: Emotion;
+  title: string;
+  message?: string;
+  actionLabel?: string;
+  onAction?: () => void;
+  /** Draws a smaller orb, for a sheet or a section of a screen. */
+  compact?: boolean;
+  children?: ReactNode;
+};
+
+export function EmptyState({
+  emotion = 'neutral',
+  title,
+  message,
+  actionLabel,
+  onAction,
+  compact = false,
+  children,
+}: EmptyStateProps) {
+  const styles = useStyles();
+  const orbSize = compact ? 80 : 132;
+  return (
+    <View style={styles.state}>
+      <View style={{ padding: orbSize * HALO_OVERFLOW }}>
+        <Orb emotion={emotion} size={orbSize} />
+      </View>
+      <Text role="heading" variant={compact ? 'heading' : 'headline'} align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="secondaryText" align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {actionLabel && onAction ? (
+        <PillButton label={actionLabel} size="large" onPress={onAction} style={styles.action} />
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+type ErrorStateProps = Pick<EmptyStateProps, 'compact' | 'children'> & {
+  error: unknown;
+  onRetry: () => void;
+};
+
+export function ErrorState({ error, onRetry, ...props }: ErrorStateProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  return (
+    <EmptyState
+      emotion="sadness"
+      title={t('errorTitle')}
+      message={getErrorMessage(error)}
+      actionLabel={t('retry')}
+      onAction={() => onRetry()}
+      {...props}
+    />
+  );
+}
+
+/** For a screen with no cached data to show while offline. */
+export function OfflineState({ compact }: Pick<EmptyStateProps, 'compact'>) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      emotion="calm"
+      title={t('offline.title')}
+      message={t('offline.message')}
+      compact={compact}
+    />
+  );
+}
+
+/** For a screen that shows cached data while offline. */
+export function OfflineBanner({ visible }: { visible: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!visible) return null;
+  return (
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <Icon icon={WifiOff} size={14} color="secondaryText" />
+      <Text variant="caption" weight="semiBold" color="secondaryText">
+        {t('offline.banner')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: 24,
+    paddingTop: 8,
+    paddingBottom: 40,
+  },
+  message: { maxWidth: 300 },
+  action: { marginTop: 10 },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: 6,
+    marginBottom: spacing.row,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.fill,
+  },
+}));
