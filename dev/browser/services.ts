@@ -1,7 +1,19 @@
 import type { Services } from '@/shared/services';
 
+import { createBrowserAudioPlayer } from './audio-player';
+import { createBrowserContacts } from './contacts';
+import { createBrowserDataServices } from './data-services';
+import { createBrowserFiles } from './files';
+import { createBrowserMicrophone } from './microphone';
+import { createBrowserSpeech } from './speech';
+
 export function createBrowserServices(serverUrl: string): Services {
   return {
-    serverUrl,
+    ...createBrowserDataServices(serverUrl),
+    audioPlayer: createBrowserAudioPlayer(),
+    contacts: createBrowserContacts(),
+    files: createBrowserFiles(),
+    microphone: createBrowserMicrophone(),
+    speech: createBrowserSpeech(),
   };
 }

@@ -1,7 +1,19 @@
 import type { Services } from '@/shared/services';
 
+import { createAudioPlayer } from './audio-player';
+import { createContacts } from './contacts';
+import { createDataServices } from './data-services';
+import { createFiles } from './files';
+import { createMicrophone } from './microphone';
+import { createSpeech } from './speech';
+
 export function createNativeServices(serverUrl: string): Services {
   return {
-    serverUrl,
+    ...createDataServices(serverUrl),
+    audioPlayer: createAudioPlayer(),
+    contacts: createContacts(),
+    files: createFiles(),
+    microphone: createMicrophone(),
+    speech: createSpeech(),
   };
 }

@@ -1,8 +1,9 @@
 import { useCalendars } from 'expo-localization';
-import { createContext, useContext, useMemo, type ReactNode } from 'react';
+import { createContext, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createDateFormatter, type DateFormatter } from './date-formatter';
+import { useRequiredContext } from './required-context';
 
 const DateFormatterContext = createContext<DateFormatter | null>(null);
 
@@ -24,7 +25,5 @@ export function DateFormatterProvider({ children }: { children: ReactNode }) {
 }
 
 export function useDateFormatter(): DateFormatter {
-  const formatter = useContext(DateFormatterContext);
-  if (!formatter) throw new Error('useDateFormatter must be called inside DateFormatterProvider');
-  return formatter;
+  return useRequiredContext(DateFormatterContext, 'DateFormatterProvider');
 }

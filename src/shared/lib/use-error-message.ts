@@ -1,13 +1,9 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-function getErrorCode(error: unknown): string {
-  return typeof error === 'object' && error !== null && 'code' in error
-    ? String(error.code)
-    : 'unknown';
-}
+import { getErrorCode } from '@/shared/api';
 
-/** Returns a function that maps an error's `code` to its translated text. */
+/** Returns a function that maps an error's code to its translated text. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation('errors');
   return useCallback((error) => t(getErrorCode(error), { defaultValue: t('unknown') }), [t]);

@@ -1,4 +1,6 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
+
+import { useRequiredContext } from '@/shared/lib/required-context';
 
 import type { Services } from './services';
 
@@ -11,7 +13,5 @@ export function ServicesProvider({ services, children }: ServicesProviderProps) 
 }
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (!services) throw new Error('useServices must be called inside ServicesProvider');
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
 }

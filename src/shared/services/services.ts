@@ -1,5 +1,15 @@
+import type { AudioPlayerService } from './audio-player';
+import type { ContactsService } from './contacts';
+import type { DataServices } from './data-services';
+import type { FileService } from './files';
+import type { MicrophoneService } from './microphone';
+import type { SpeechService } from './speech';
+
 /** Everything that depends on the device. An entry point builds it and passes it to `App`. */
-export type Services = {
-  /** Origin of the Murmo server, without a trailing slash. */
-  serverUrl: string;
-};
+export interface Services extends DataServices {
+  audioPlayer: AudioPlayerService;
+  contacts: ContactsService;
+  files: FileService;
+  microphone: MicrophoneService;
+  speech: SpeechService;
+}

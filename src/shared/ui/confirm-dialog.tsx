@@ -8,7 +8,7 @@ import { Button } from './button';
 import { ErrorText } from './error-text';
 import { Text } from './text';
 
-type ConfirmDialogProps = {
+export type ConfirmDialogProps = {
   visible: boolean;
   title: string;
   message?: string;

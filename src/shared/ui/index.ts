@@ -4,6 +4,7 @@ export { Button, PillButton } from './button';
 export { Card } from './card';
 export { CheckRow } from './check-row';
 export { Chip } from './chip';
+export { ConfirmProvider, useConfirm } from './confirm';
 export { ConfirmDialog } from './confirm-dialog';
 export { ErrorText } from './error-text';
 export { SelectField, TextField } from './field';

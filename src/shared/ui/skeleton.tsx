@@ -17,7 +17,12 @@ type SkeletonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Skeleton({ width = '100%', height = 12, radius = radii.pill, style }: SkeletonProps) {
+export function Skeleton({
+  width = '100%',
+  height = 12,
+  radius = radii.pill,
+  style,
+}: SkeletonProps) {
   const styles = useStyles();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

@@ -1,8 +1,9 @@
-import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRequiredContext } from '@/shared/lib/required-context';
 import { createThemedStyles, radii, spacing } from '@/shared/theme';
 
 import { Text } from './text';
@@ -36,7 +37,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       <View style={[styles.overlay, { top: insets.top + spacing.row }]}>
         {toast && (
           <Animated.View entering={FadeInUp} exiting={FadeOut} style={styles.toast}>
-            <Text role="alert" variant="secondary" weight="semiBold" color="onPrimary" align="center">
+            <Text
+              role="alert"
+              variant="secondary"
+              weight="semiBold"
+              color="onPrimary"
+              align="center"
+            >
               {toast.message}
             </Text>
           </Animated.View>
@@ -47,9 +54,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (!showToast) throw new Error('useToast must be called inside ToastProvider');
-  return showToast;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -19,5 +19,7 @@ function canCarryEmotion(message: MessageWithEmotion): boolean {
  */
 export function getConversationEmotion(messages: readonly MessageWithEmotion[]): Emotion {
   const latestMessages = messages.filter(canCarryEmotion).slice(-WINDOW_SIZE).reverse();
-  return latestMessages.find(({ emotion }) => emotion && emotion !== 'neutral')?.emotion ?? 'neutral';
+  return (
+    latestMessages.find(({ emotion }) => emotion && emotion !== 'neutral')?.emotion ?? 'neutral'
+  );
 }

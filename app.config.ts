@@ -1,0 +1,67 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.murmo';
+const LIGHT_BACKGROUND = '#FBF2D8';
+const DARK_BACKGROUND = '#1B1915';
+const MICROPHONE_PERMISSION = 'Murmo uses the microphone for your voice messages and calls.';
+const CAMERA_PERMISSION = 'Murmo uses the camera for video calls and your profile photo.';
+
+const config: ExpoConfig = {
+  name: 'Murmo',
+  slug: 'murmo',
+  scheme: 'murmo',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    // The stored data is encrypted with a key that never leaves the phone's keystore.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: LIGHT_BACKGROUND,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: true }],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Murmo lists your contacts so that you can invite them. They never leave your phone.',
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Murmo uses the photo that you choose as your profile photo.',
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: MICROPHONE_PERMISSION,
+      },
+    ],
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+  ],
+  extra: { serverUrl: process.env.MURMO_SERVER_URL?.replace(/\/+$/, '') },
+};
+
+export default config;

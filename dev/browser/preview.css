@@ -1,0 +1,9 @@
+/* A phone draws no focus ring around a text input and no permanent scroll bars. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,44 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+
+import { AccountProvider, useSessionState } from '@/shared/session';
+
+import { NavigationRoot } from './navigation/navigation-root';
+import { OnboardingStack, SignedInStack } from './navigation/stacks';
+import { SignedInProviders } from './signed-in-providers';
+
+/** Mounts a separate navigation tree for each session state, so no screen outlives its account. */
+export function SessionRouter() {
+  const session = useSessionState();
+
+  if (session.status !== 'signedIn') {
+    return session.status === 'signedOut' ? <Onboarding route="SignIn" /> : null;
+  }
+
+  return (
+    <AccountProvider key={session.account.accountId} account={session.account}>
+      {session.hasProfile ? <SignedIn /> : <Onboarding route="ProfileSetup" />}
+    </AccountProvider>
+  );
+}
+
+function Onboarding({ route }: { route: 'SignIn' | 'ProfileSetup' }) {
+  return (
+    <NavigationRoot>
+      <BottomSheetModalProvider>
+        <OnboardingStack route={route} />
+      </BottomSheetModalProvider>
+    </NavigationRoot>
+  );
+}
+
+function SignedIn() {
+  return (
+    <NavigationRoot>
+      <SignedInProviders>
+        <BottomSheetModalProvider>
+          <SignedInStack />
+        </BottomSheetModalProvider>
+      </SignedInProviders>
+    </NavigationRoot>
+  );
+}

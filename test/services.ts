@@ -1,0 +1,22 @@
+import type { Services } from '@/shared/services';
+
+import {
+  createFakeAudioPlayer,
+  createFakeFiles,
+  createFakeMicrophone,
+  createFakeSpeech,
+} from './fake-audio-services';
+import { createFakeContacts } from './fake-contacts';
+import { createMemoryDataServices } from './memory-data-services';
+
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    ...createMemoryDataServices(),
+    audioPlayer: createFakeAudioPlayer(),
+    contacts: createFakeContacts(),
+    files: createFakeFiles(),
+    microphone: createFakeMicrophone(),
+    speech: createFakeSpeech(),
+    ...overrides,
+  };
+}
