@@ -1,0 +1,97 @@
+import type { FileDirectory, FileService } from '@/shared/services/files';
+
+import type { FileSource } from './track';
+
+/** About 4.5 hours of 48 kbit/s audio. */
+export const MAX_CACHE_BYTES = 100_000_000;
+
+export type AudioCacheOptions = {
+  accountId: string;
+  files: FileService;
+  download: (audioUrl: string) => Promise<Uint8Array>;
+  maxBytes?: number;
+};
+
+// iOS chooses the decoder by the file extension.
+const getRemoteFileName = (trackId: string): string => `${trackId}.m4a`;
+const getGeneratedFileName = (trackId: string): string => `${trackId}.wav`;
+
+/** Resolves a track's source to a local file, which also plays offline from then on. */
+export class AudioCache {
+  private readonly directory: FileDirectory;
+  private readonly pendingLoads = new Map<string, Promise<void>>();
+  private lastPrefetch: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly options: AudioCacheOptions) {
+    this.directory = options.files.openDirectory(options.accountId, 'cache');
+  }
+
+  async getUri(trackId: string, source: FileSource): Promise<string> {
+    const uri = await this.findUri(trackId, source);
+    if (uri === null) throw new Error(`The audio file of track ${trackId} does not exist`);
+    return uri;
+  }
+
+  /** Downloads one file at a time. A failure is reported when the user plays the track. */
+  prefetch(trackId: string, audioUrl: string, signal: AbortSignal): void {
+    this.lastPrefetch = this.lastPrefetch
+      .then(() => (signal.aborted ? null : this.findUri(trackId, { kind: 'remote', audioUrl })))
+      .catch(() => null);
+  }
+
+  async remove(trackId: string): Promise<void> {
+    for (const fileName of [getRemoteFileName(trackId), getGeneratedFileName(trackId)]) {
+      this.pendingLoads.delete(fileName);
+      await this.directory.remove(fileName);
+    }
+  }
+
+  /** Discards the downloads in progress, so that none writes a file after a sign-out. */
+  cancelLoads(): void {
+    this.pendingLoads.clear();
+  }
+
+  private findUri(trackId: string, source: FileSource): Promise<string | null> {
+    const { accountId, files, download } = this.options;
+    switch (source.kind) {
+      case 'file':
+        return files.openDirectory(accountId, source.directoryName).getUri(source.fileName);
+      case 'remote':
+        return this.loadFile(getRemoteFileName(trackId), () => download(source.audioUrl));
+      case 'generated':
+        return this.loadFile(getGeneratedFileName(trackId), source.createWav);
+    }
+  }
+
+  private async loadFile(
+    fileName: string,
+    loadBytes: () => Promise<Uint8Array>,
+  ): Promise<string | null> {
+    const cachedUri = await this.directory.getUri(fileName);
+    if (cachedUri !== null) return cachedUri;
+
+    if (!this.pendingLoads.has(fileName)) {
+      const load = loadBytes()
+        .then((bytes) =>
+          this.pendingLoads.has(fileName) ? this.store(fileName, bytes) : undefined,
+        )
+        .finally(() => this.pendingLoads.delete(fileName));
+      this.pendingLoads.set(fileName, load);
+    }
+    await this.pendingLoads.get(fileName);
+    return this.directory.getUri(fileName);
+  }
+
+  /** Writes the file, then removes the oldest files that exceed the size limit. */
+  private async store(fileName: string, bytes: Uint8Array): Promise<void> {
+    await this.directory.write(fileName, bytes);
+
+    const entries = (await this.directory.list()).filter(({ name }) => name !== fileName);
+    let totalBytes = bytes.length;
+    for (const { name, byteCount } of entries.sort((a, b) => b.modifiedAt - a.modifiedAt)) {
+      totalBytes += byteCount;
+      if (totalBytes > (this.options.maxBytes ?? MAX_CACHE_BYTES))
+        await this.directory.remove(name);
+    }
+  }
+}
