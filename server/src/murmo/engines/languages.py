@@ -34,3 +34,7 @@ LANGUAGES: Mapping[str, str] = {
 }
 
 INTERFACE_LANGUAGES = ("en", "es", "pt", "fr", "de", "ja")
+
+
+def get_word_separator(language: str) -> str:
+    return "" if language in ("ja", "zh") else " "

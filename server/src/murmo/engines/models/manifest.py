@@ -20,7 +20,7 @@ class TranscriptionManifest(BaseModel):
 
     @property
     def name(self) -> str:
-        return f"transcription-{self.language}"
+        return format_transcription_model_name(self.language)
 
     @model_validator(mode="after")
     def check_license(self) -> Self:
@@ -66,3 +66,7 @@ def parse_manifest(content: bytes) -> Manifest:
 
 def format_translation_model_name(source_language: str, target_language: str) -> str:
     return f"translation-{source_language}-{target_language}"
+
+
+def format_transcription_model_name(language: str) -> str:
+    return f"transcription-{language}"

@@ -1,0 +1,1 @@
+"""Translation of chat text with the Firefox Translations models."""

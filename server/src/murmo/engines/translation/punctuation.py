@@ -1,0 +1,63 @@
+"""Restores the punctuation that chat text leaves out."""
+
+import regex
+
+_INTERJECTION = (
+    r"(?:yes|yeah|oh|hey|hi|hello|ok|okay|well|sorry|thanks|wow|sure|no(?= (?:i|it's|thanks)\b))"
+)
+_PRONOUN = r"(?:i|you|he|she|it|we|they|there|this|that|these|those)"
+_SUBJECT = rf"(?:{_PRONOUN}|the|my|your|his|her|our|their|(?:any|some|every)(?:one|body|thing))"
+_AUXILIARY = (
+    r"(?:(?:is|are|was|were|do|does|did|has|have|had|could|would|should|must)(?:n't)?"
+    r"|am|can|can't|will|won't|shall|may)"
+)
+_QUESTION_WORD = r"(?:what|where|when|why|who|whom|whose|which|how)"
+
+_ENGLISH_QUESTIONS = (
+    r"(?:is|are|was|were|does|did|has|could|would|should)(?:n't)? ",
+    rf"(?:am|can|can't|will|won't|shall|may|must) (?:{_SUBJECT}\b|(?-i:\p{{Lu}}))",
+    # "Do it" and "have the cake" are commands.
+    r"(?:do|don't|have|haven't|had) (?:i|you|we|they)\b",
+    rf"(?:(?:at|in|to|for|with|from|since) )?{_QUESTION_WORD}"
+    rf"(?:'(?:s|re|d|ll)\b|$| about\b| if\b| not\b|(?: (?!{_PRONOUN}\b|an?\b)[\w']+){{0,3}} "
+    rf"{_AUXILIARY}\b)",
+    rf"(?:who|what) (?!{_SUBJECT}\b|an?\b)",
+    r"how (?:much|many|long|often|come)\b",
+    rf".*, {_AUXILIARY} {_PRONOUN}$",
+    r"(?:want to|any(?:one|body)?) (?!is\b|can\b)",
+)
+_QUESTION_STARTS = {
+    "en": rf"(?:(?:{_INTERJECTION}|and|but|so|X\d+),? )*(?:{'|'.join(_ENGLISH_QUESTIONS)})",
+    "de": r"(?:wer|was|wann|wo|wohin|woher|warum|wieso|wie|welche[rsnm]?|\w+st du|\w+t ihr)\b",
+    "es": r"¿|(?:dónde|adónde|cuándo|cómo|quién|cuál|cuánt[oa]s?|por qué|a qué)\b",
+    "fr": r"(?:où|pourquoi|comment|combien|(?:qu')?est-ce|\w+-(?:tu|t-il|t-elle))\b",
+    "pt": r"(?:onde|aonde|cadê|quem|qual|quais|quant[oa]s|por que|que horas|será que)\b",
+}
+_QUESTION_PATTERNS = {
+    language: regex.compile(pattern, regex.IGNORECASE)
+    for language, pattern in _QUESTION_STARTS.items()
+}
+
+_MISSING_COMMA_PATTERNS = tuple(
+    regex.compile(pattern, regex.IGNORECASE)
+    for pattern in (
+        rf"^{_INTERJECTION}(?= (?!there\b){_PRONOUN}\b| {_QUESTION_WORD}\b| {_AUXILIARY} )",
+        # A tag question: "you like it, don't you".
+        rf"(?<=\w+ \w+)(?<!\b{_QUESTION_WORD}(?: \w+)?)(?= (?:\w+n't) (?:you|it|he|she|we|they)$)",
+    )
+)
+_FULL_STOPS = {"hi": "।", "ja": "。", "zh": "。"}
+
+
+def restore_punctuation(sentence: str, language: str) -> str:
+    """End `sentence` with a full stop or a question mark, unless it has a final mark."""
+    # A mark after a placeholder would look like part of the URL that it stands for.
+    if not regex.search(r"[\w%]$(?<!X\d+)", sentence):
+        return sentence
+    if language == "en":
+        for pattern in _MISSING_COMMA_PATTERNS:
+            sentence = pattern.sub(r"\g<0>,", sentence)
+    question_pattern = _QUESTION_PATTERNS.get(language)
+    if question_pattern and question_pattern.match(sentence):
+        return f"{sentence}?"
+    return sentence + _FULL_STOPS.get(language, ".")
