@@ -1,6 +1,16 @@
 import type { ReactNode } from 'react';
 
+import { ConversationsProvider } from '@/features/conversations';
+import { MessagesProvider } from '@/features/messages';
+import { OutboxProvider } from '@/features/outbox';
+
 /** The providers that live as long as an account with a profile is signed in. */
 export function SignedInProviders({ children }: { children: ReactNode }) {
-  return <>{children}</>;
+  return (
+    <MessagesProvider>
+      <ConversationsProvider>
+        <OutboxProvider>{children}</OutboxProvider>
+      </ConversationsProvider>
+    </MessagesProvider>
+  );
 }

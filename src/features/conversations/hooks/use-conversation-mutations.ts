@@ -1,0 +1,87 @@
+import { useMutation } from '@tanstack/react-query';
+
+import type { ApiClient, Schemas } from '@/shared/api';
+import { useAccount } from '@/shared/session';
+
+import { extractUsers } from '../api/fetch-conversations';
+import { useConversationSync } from './conversations-provider';
+
+type Target = { conversationId: string };
+
+/** A mutation whose response is the changed conversation, which every cache then shows. */
+function useConversationMutation<Input>(
+  sendRequest: (api: ApiClient, input: Input) => Promise<Schemas['ConversationDetail']>,
+) {
+  const account = useAccount();
+  const sync = useConversationSync();
+  return useMutation({
+    mutationFn: async (input: Input) =>
+      extractUsers(account, await sendRequest(account.api, input)),
+    onSuccess: (conversation) => sync.receiveConversation(conversation),
+  });
+}
+
+export function useCreateGroup() {
+  return useConversationMutation((api, body: Schemas['CreateGroupRequest']) =>
+    api.post('/conversations', { body }),
+  );
+}
+
+export function useRenameGroup() {
+  return useConversationMutation((api, { conversationId, name }: Target & { name: string }) =>
+    api.patch('/conversations/{conversation_id}', {
+      path: { conversation_id: conversationId },
+      body: { name },
+    }),
+  );
+}
+
+export function useUpdateMembership() {
+  return useConversationMutation(
+    (api, { conversationId, ...body }: Target & Schemas['PreferencesRequest']) =>
+      api.patch('/conversations/{conversation_id}/preferences', {
+        path: { conversation_id: conversationId },
+        body,
+      }),
+  );
+}
+
+export function useAddMember() {
+  return useConversationMutation((api, { conversationId, userId }: Target & { userId: string }) =>
+    api.post('/conversations/{conversation_id}/members', {
+      path: { conversation_id: conversationId },
+      body: { userId },
+    }),
+  );
+}
+
+function deleteMember(api: ApiClient, conversationId: string, userId: string) {
+  return api.delete('/conversations/{conversation_id}/members/{user_id}', {
+    path: { conversation_id: conversationId, user_id: userId },
+  });
+}
+
+export function useRemoveMember() {
+  const { api } = useAccount();
+  const sync = useConversationSync();
+  return useMutation({
+    mutationFn: ({ conversationId, userId }: Target & { userId: string }) =>
+      deleteMember(api, conversationId, userId),
+    onSuccess: (_, { conversationId }) => sync.refresh(conversationId),
+  });
+}
+
+/** Leaves a group, or hides a direct conversation until its next message. */
+export function useLeaveConversation() {
+  const { api, accountId } = useAccount();
+  const sync = useConversationSync();
+  return useMutation({
+    mutationFn: (conversationId: string) => deleteMember(api, conversationId, accountId),
+    onSuccess: (_, conversationId) => {
+      const conversation = sync.cache.get(conversationId);
+      if (conversation?.kind === 'group') sync.removeConversation(conversationId);
+      else if (conversation) sync.cache.set(conversationId, { ...conversation, hidden: true });
+      sync.refresh(conversationId);
+    },
+  });
+}

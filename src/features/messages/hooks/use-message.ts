@@ -1,0 +1,58 @@
+import { notifyManager, useQuery } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { catchNotFound } from '@/shared/api';
+import { useAccount } from '@/shared/session';
+
+import { type Message, pickLatestRevision } from '../lib/message';
+import { getMessageKey } from '../lib/message-sync';
+import { findMessage } from '../lib/timeline';
+import { useMessageSync } from './messages-provider';
+
+function useCachedMessage(conversationId: string, messageId: string | null) {
+  const { timelines } = useMessageSync();
+  const { queryClient } = useAccount();
+
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const scheduleChange = notifyManager.batchCalls(onChange);
+      return queryClient.getQueryCache().subscribe(({ type, query }) => {
+        if (type === 'updated' && query.queryKey[1] === conversationId) scheduleChange();
+      });
+    },
+    [queryClient, conversationId],
+  );
+
+  return useSyncExternalStore(subscribe, () => {
+    if (messageId === null) return undefined;
+    const versions = timelines
+      .getAll(conversationId)
+      .flatMap((timeline) => findMessage(timeline, messageId) ?? []);
+    return versions.reduce<Message | undefined>(pickLatestRevision, undefined);
+  });
+}
+
+/** Returns a live message, null if the viewer may not read it, or undefined while it loads. */
+export function useMessage(
+  conversationId: string,
+  messageId: string | null,
+): Message | null | undefined {
+  const { api, queryClient } = useAccount();
+  const cachedMessage = useCachedMessage(conversationId, messageId);
+  const id = messageId ?? '';
+
+  const { data: fetchedMessage } = useQuery({
+    queryKey: getMessageKey(conversationId, id),
+    queryFn: async ({ queryKey }) => {
+      const request = api.get('/messages/{message_id}', { path: { message_id: id } });
+      const message = await catchNotFound(request);
+      // An event may have delivered a later revision during the request.
+      return message && pickLatestRevision(queryClient.getQueryData<Message>(queryKey), message);
+    },
+    enabled: messageId !== null && !cachedMessage,
+    subscribed: messageId !== null && !cachedMessage,
+    gcTime: 0,
+  });
+
+  return messageId === null ? null : (cachedMessage ?? fetchedMessage);
+}

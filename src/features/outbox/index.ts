@@ -1,0 +1,9 @@
+export { OutboxProvider, useOutbox } from './hooks/outbox-provider';
+export {
+  usePendingMessages,
+  useUnsentCount,
+  useUploadProgress,
+} from './hooks/use-pending-messages';
+export type { Outbox } from './lib/outbox';
+export type { TextInput, VoiceInput } from './lib/outbox-entry';
+export type { PendingMessage } from './lib/pending-message';

@@ -1,0 +1,9 @@
+export {
+  type AccountStores,
+  clearStore,
+  createRevocableStore,
+  deleteAccountStores,
+  openAccountStores,
+} from './account-stores';
+export { createStateStorage, readJson, writeJson } from './json';
+export { persistedQueryOptions, QueryPersister } from './query-persister';
