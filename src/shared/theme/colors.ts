@@ -47,7 +47,7 @@ export const darkColors: Colors = {
   surface: '#2A2723',
   sentBubble: '#4A3F1E',
   text: '#F7F4EC',
-  secondaryText: '#B3AEA3',
+  secondaryText: '#C9C4B9',
   primary: '#F7F4EC',
   onPrimary: INK,
   fill: 'rgba(255, 255, 255, 0.09)',
