@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from murmo.accounts.models import AccountSession
 from murmo.core.context import Context, Transaction
@@ -45,9 +46,9 @@ async def authenticate_token(context: Context, token: str) -> Caller:
     return Caller(account_id=account_id, session_id=session_id)
 
 
-async def revoke_sessions(transaction: Transaction, condition: ColumnElement[bool]) -> None:
+async def revoke_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
     """Delete the matching sessions. On commit, every server process disconnects their sockets."""
-    await transaction.session.execute(
+    await session.execute(
         delete(AccountSession)
         .where(condition)
         .returning(func.pg_notify(REVOCATION_CHANNEL, func.text(AccountSession.id)))

@@ -25,6 +25,8 @@ class Friendship(Base):
     status: Mapped[FriendshipStatus]
     created_at: Mapped[datetime]
     responded_at: Mapped[datetime | None]
+    declined_until: Mapped[datetime | None]
+    """Until then, the sender sees a declined request as pending and cannot deliver another."""
 
 
 Index(

@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from murmo.core.database import Base
@@ -12,10 +13,7 @@ class Profile(Base):
     __tablename__ = "profiles"
     __table_args__ = (
         Index(
-            None,
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
+            None, "search_bigrams", postgresql_using="gin", postgresql_with={"fastupdate": "off"}
         ),
     )
 
@@ -24,6 +22,8 @@ class Profile(Base):
     display_name: Mapped[str]
     search_text: Mapped[str]
     """The handle and display name, without case and accents."""
+    search_bigrams: Mapped[list[str]] = mapped_column(ARRAY(Text), deferred=True)
+    """The character pairs of `search_text`. A trigram index cannot serve a 2-character query."""
     avatar_key: Mapped[str | None] = mapped_column(unique=True)
     language: Mapped[str]
     time_zone: Mapped[str]

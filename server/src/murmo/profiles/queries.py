@@ -24,3 +24,8 @@ async def list_users(transaction: Transaction, user_ids: Collection[UUID]) -> li
         return []
     profiles = await transaction.session.scalars(select(Profile).where(Profile.id.in_(user_ids)))
     return [UserResponse.model_validate(profile) for profile in profiles]
+
+
+async def is_current_avatar(transaction: Transaction, key: str) -> bool:
+    owner_id = await transaction.session.scalar(select(Profile.id).where(Profile.avatar_key == key))
+    return owner_id is not None
