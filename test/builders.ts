@@ -20,12 +20,19 @@ export function buildUser(fields: Partial<Schemas['UserResponse']> = {}): Schema
   };
 }
 
-export function buildProfile(fields: Partial<Schemas['ProfileResponse']> = {}) {
+export function buildProfile(
+  fields: Partial<Schemas['ProfileResponse']> = {},
+): Schemas['ProfileResponse'] {
   return {
     ...buildUser({ id: OWN_ID, handle: 'mira_k', displayName: 'Mira Kapoor', language: 'en' }),
     autoTranslate: true,
     defaultFilter: 'none',
     timeZone: 'UTC',
+    readReceipts: true,
+    notifyMessages: true,
+    notifyCalls: true,
+    notifyFriendRequests: true,
+    notifyEditions: true,
     createdAt: new Date(START_TIME).toISOString(),
     ...fields,
   };

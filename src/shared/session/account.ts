@@ -9,6 +9,7 @@ import type { KeyValueStore } from '@/shared/services/storage';
 import { type AccountStores, createRevocableStore, QueryPersister } from '@/shared/storage';
 
 import { createQueryClient } from './query-client';
+import { applyProfileEvent } from './user-cache';
 
 export type SessionServices = DataServices & { files: FileService };
 
@@ -54,6 +55,7 @@ export function openAccount(options: AccountOptions): AccountHandle {
     persister.start(),
     // The system may terminate a background app without notice.
     services.appState.subscribe(() => persister.flush()),
+    realtime.on('profile:changed', (event) => applyProfileEvent(queryClient, event, accountId)),
     realtime.onResync(() => {
       void queryClient.invalidateQueries({
         predicate: ({ queryKey, meta, state }) =>

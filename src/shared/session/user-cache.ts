@@ -22,6 +22,19 @@ export function getUserQuery(api: ApiClient, userId: string) {
   });
 }
 
+export const PROFILE_KEY = ['profile'] as const;
+
+/** Applies a changed or deleted user. A change to the own profile comes from another device. */
+export function applyProfileEvent(
+  queryClient: QueryClient,
+  { userId, user }: Schemas['ProfileEvent'],
+  accountId: string,
+): void {
+  queryClient.setQueryDefaults(['user'], USER_DEFAULTS);
+  queryClient.setQueryData(getUserKey(userId), user);
+  if (userId === accountId) void queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
+}
+
 /** Caches side-loaded users. One of `expectedIds` that is absent is fetched again when shown. */
 export function primeUsers(
   queryClient: QueryClient,

@@ -20,10 +20,10 @@ export async function fetchConversations({ api, queryClient }: Account) {
   return [...conversations.values()];
 }
 
-/** Caches the users of `detail` and returns the rest. */
+/** Caches the users that a conversation side-loads, and returns the rest. */
 export function extractUsers(
   { queryClient }: Account,
-  { users, ...conversation }: Schemas['ConversationDetail'],
+  { users = [], ...conversation }: Conversation & { users?: Schemas['UserResponse'][] },
 ): Conversation {
   primeUsers(queryClient, users);
   return conversation;
@@ -31,7 +31,7 @@ export function extractUsers(
 
 /** Resolves to null if the account is not a member. */
 export async function fetchConversation(account: Account, conversationId: string) {
-  const path = { conversation_id: conversationId };
-  const detail = await catchNotFound(account.api.get('/conversations/{conversation_id}', { path }));
+  const path = { id: conversationId };
+  const detail = await catchNotFound(account.api.get('/conversations/{id}', { path }));
   return detail && extractUsers(account, detail);
 }

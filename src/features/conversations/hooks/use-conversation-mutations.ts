@@ -4,13 +4,14 @@ import type { ApiClient, Schemas } from '@/shared/api';
 import { useAccount } from '@/shared/session';
 
 import { extractUsers } from '../api/fetch-conversations';
+import type { Conversation } from '../lib/conversation';
 import { useConversationSync } from './conversations-provider';
 
 type Target = { conversationId: string };
 
 /** A mutation whose response is the changed conversation, which every cache then shows. */
 function useConversationMutation<Input>(
-  sendRequest: (api: ApiClient, input: Input) => Promise<Schemas['ConversationDetail']>,
+  sendRequest: (api: ApiClient, input: Input) => Promise<Conversation>,
 ) {
   const account = useAccount();
   const sync = useConversationSync();
@@ -29,8 +30,8 @@ export function useCreateGroup() {
 
 export function useRenameGroup() {
   return useConversationMutation((api, { conversationId, name }: Target & { name: string }) =>
-    api.patch('/conversations/{conversation_id}', {
-      path: { conversation_id: conversationId },
+    api.patch('/conversations/{id}', {
+      path: { id: conversationId },
       body: { name },
     }),
   );
@@ -39,8 +40,8 @@ export function useRenameGroup() {
 export function useUpdateMembership() {
   return useConversationMutation(
     (api, { conversationId, ...body }: Target & Schemas['PreferencesRequest']) =>
-      api.patch('/conversations/{conversation_id}/preferences', {
-        path: { conversation_id: conversationId },
+      api.patch('/conversations/{id}/preferences', {
+        path: { id: conversationId },
         body,
       }),
   );
@@ -48,16 +49,16 @@ export function useUpdateMembership() {
 
 export function useAddMember() {
   return useConversationMutation((api, { conversationId, userId }: Target & { userId: string }) =>
-    api.post('/conversations/{conversation_id}/members', {
-      path: { conversation_id: conversationId },
+    api.post('/conversations/{id}/members', {
+      path: { id: conversationId },
       body: { userId },
     }),
   );
 }
 
 function deleteMember(api: ApiClient, conversationId: string, userId: string) {
-  return api.delete('/conversations/{conversation_id}/members/{user_id}', {
-    path: { conversation_id: conversationId, user_id: userId },
+  return api.delete('/conversations/{id}/members/{userId}', {
+    path: { id: conversationId, userId },
   });
 }
 

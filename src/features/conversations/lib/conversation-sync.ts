@@ -56,6 +56,10 @@ export class ConversationSync {
         if (!isMember) this.removeConversation(conversationId);
         this.refresh(conversationId);
       }),
+      // The own language and receipt setting, and a deleted member, affect every conversation.
+      realtime.on('profile:changed', ({ userId, user }) => {
+        if (userId === this.account.accountId || !user) this.listRefreshes.schedule('list');
+      }),
       realtime.onResync(() => {
         this.refreshes.retryAll();
         this.listRefreshes.retryAll();

@@ -18,8 +18,8 @@ export async function fetchMessagePage(
   conversationId: string,
   query: PageQuery,
 ): Promise<MessagePage> {
-  const page = await api.get('/conversations/{conversation_id}/messages', {
-    path: { conversation_id: conversationId },
+  const page = await api.get('/conversations/{id}/messages', {
+    path: { id: conversationId },
     query: { limit: PAGE_SIZE, ...query },
   });
   const senderIds = page.items.map(({ senderId }) => senderId);

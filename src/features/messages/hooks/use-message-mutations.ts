@@ -8,7 +8,7 @@ import { useMessageSync } from './messages-provider';
 
 type Target = { message: Pick<Message, 'id'> };
 
-const getPath = ({ id }: Target['message']) => ({ message_id: id });
+const getPath = ({ id }: Target['message']) => ({ id });
 
 /** A mutation whose response is the changed message, which every cache then shows. */
 function useMessageMutation<Input>(
@@ -24,7 +24,7 @@ function useMessageMutation<Input>(
 
 export function useDeleteMessage() {
   return useMessageMutation((api, message: Target['message']) =>
-    api.delete('/messages/{message_id}', { path: getPath(message) }),
+    api.delete('/messages/{id}', { path: getPath(message) }),
   );
 }
 
@@ -32,21 +32,21 @@ export function useDeleteMessage() {
 export function useReactToMessage() {
   return useMessageMutation((api, { message, emoji }: Target & { emoji: string | null }) =>
     emoji === null
-      ? api.delete('/messages/{message_id}/reaction', { path: getPath(message) })
-      : api.put('/messages/{message_id}/reaction', { path: getPath(message), body: { emoji } }),
+      ? api.delete('/messages/{id}/reaction', { path: getPath(message) })
+      : api.put('/messages/{id}/reaction', { path: getPath(message), body: { emoji } }),
   );
 }
 
 export function useCorrectTranscript() {
   return useMessageMutation((api, { message, transcript }: Target & { transcript: string }) =>
-    api.put('/messages/{message_id}/transcript', { path: getPath(message), body: { transcript } }),
+    api.put('/messages/{id}/transcript', { path: getPath(message), body: { transcript } }),
   );
 }
 
 /** Retries a failed transcript, or transcribes again in another `language`. */
 export function useRetranscribe() {
   return useMessageMutation((api, { message, language }: Target & { language?: string }) =>
-    api.post('/messages/{message_id}/transcription', {
+    api.post('/messages/{id}/transcription', {
       path: getPath(message),
       body: { language },
     }),
@@ -57,7 +57,7 @@ export function useRetranscribe() {
 export function useSetEmotion() {
   return useMessageMutation(
     (api, { message, emotion }: Target & { emotion: Schemas['Emotion'] | null }) =>
-      api.put('/messages/{message_id}/emotion', {
+      api.put('/messages/{id}/emotion', {
         path: getPath(message),
         body: { emotion: emotion ?? 'neutral' },
       }),

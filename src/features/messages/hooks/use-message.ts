@@ -44,7 +44,7 @@ export function useMessage(
   const { data: fetchedMessage } = useQuery({
     queryKey: getMessageKey(conversationId, id),
     queryFn: async ({ queryKey }) => {
-      const request = api.get('/messages/{message_id}', { path: { message_id: id } });
+      const request = api.get('/messages/{id}', { path: { id } });
       const message = await catchNotFound(request);
       // An event may have delivered a later revision during the request.
       return message && pickLatestRevision(queryClient.getQueryData<Message>(queryKey), message);

@@ -2,13 +2,11 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import type { ApiClient, Schemas } from '@/shared/api';
 import { useAccount, useApi } from '@/shared/session';
-import { primeUsers } from '@/shared/session/user-cache';
+import { primeUsers, PROFILE_KEY } from '@/shared/session/user-cache';
 import { persistedQueryOptions } from '@/shared/storage';
 
 export type Profile = Schemas['ProfileResponse'];
 export type ProfileChanges = Schemas['ProfileRequest'];
-
-const PROFILE_KEY = ['profile'];
 
 export function useProfile() {
   const api = useApi();
@@ -44,7 +42,7 @@ export function useUpdateProfile() {
 export function useUploadAvatar() {
   return useProfileMutation((api, photo: Blob) => {
     const form = new FormData();
-    form.append('avatar', photo);
+    form.append('image', photo);
     return api.upload('put', '/profile/avatar', form);
   });
 }
