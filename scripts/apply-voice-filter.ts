@@ -9,12 +9,11 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { decodePcm } from '../src/features/recording/lib/signal/pcm';
-import { SAMPLE_RATE } from '../src/features/recording/lib/signal/signal-processor';
-import { createVoiceEncoder } from '../src/features/recording/lib/signal/voice-encoder';
-import { VOICE_FILTERS } from '../src/features/recording/lib/signal/voice-filters';
-
-const BUFFER_LENGTH = SAMPLE_RATE / 10;
+import { encodeVoice } from '../src/features/recording/lib/signal/voice-encoder';
+import {
+  VOICE_FILTERS,
+  type VoiceFilter,
+} from '../src/features/recording/lib/signal/voice-filters';
 
 const [filterName, outputDirectory, ...inputPaths] = process.argv.slice(2);
 const filter = VOICE_FILTERS.find((name) => name === filterName);
@@ -25,13 +24,10 @@ if (!filter || !outputDirectory) {
   process.exit(2);
 }
 
-mkdirSync(outputDirectory, { recursive: true });
-for (const inputPath of inputPaths) {
-  const samples = decodePcm(readFileSync(inputPath));
-  const encoder = createVoiceEncoder(filter);
-  for (let start = 0; start < samples.length; start += BUFFER_LENGTH) {
-    encoder.write(samples.subarray(start, start + BUFFER_LENGTH));
-  }
-  const outputPath = path.join(outputDirectory, `${path.parse(inputPath).name}.wav`);
-  writeFileSync(outputPath, encoder.finish().wav);
+async function applyFilter(inputPath: string, voiceFilter: VoiceFilter, directory: string) {
+  const { wav } = await encodeVoice(readFileSync(inputPath), voiceFilter);
+  writeFileSync(path.join(directory, `${path.parse(inputPath).name}.wav`), wav);
 }
+
+mkdirSync(outputDirectory, { recursive: true });
+for (const inputPath of inputPaths) void applyFilter(inputPath, filter, outputDirectory);

@@ -7,3 +7,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* A phone's multiline text input grows with its content. */
+textarea {
+  field-sizing: content;
+}

@@ -3,13 +3,19 @@ import type { ReactNode } from 'react';
 import { ConversationsProvider } from '@/features/conversations';
 import { MessagesProvider } from '@/features/messages';
 import { OutboxProvider } from '@/features/outbox';
+import { PlaybackProvider } from '@/features/playback';
+import { RecorderProvider } from '@/features/recording';
 
 /** The providers that live as long as an account with a profile is signed in. */
 export function SignedInProviders({ children }: { children: ReactNode }) {
   return (
     <MessagesProvider>
       <ConversationsProvider>
-        <OutboxProvider>{children}</OutboxProvider>
+        <OutboxProvider>
+          <PlaybackProvider>
+            <RecorderProvider>{children}</RecorderProvider>
+          </PlaybackProvider>
+        </OutboxProvider>
       </ConversationsProvider>
     </MessagesProvider>
   );

@@ -20,7 +20,7 @@ export function PlaybackProvider({ children }: PropsWithChildren) {
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
   const { files, audioPlayer, speech } = useServices();
-  const { accountId, api, storage, realtime, onErase } = useAccount();
+  const { accountId, api, storage, realtime } = useAccount();
   const level = useSharedValue(0);
 
   const value = useMemo(() => {
@@ -40,13 +40,10 @@ export function PlaybackProvider({ children }: PropsWithChildren) {
     return combineCleanups(
       playback.subscribeToPosition(updateLevel),
       realtime.on('message:deleted', ({ id }) => playback.forget(id)),
-      onErase(() => {
-        cache.cancelLoads();
-        void files.removeAccountFiles(accountId);
-      }),
+      () => cache.cancelLoads(),
       () => playback.stop(),
     );
-  }, [playback, cache, level, realtime, onErase, files, accountId]);
+  }, [playback, cache, level, realtime]);
 
   useEffect(
     () =>

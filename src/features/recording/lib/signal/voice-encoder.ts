@@ -1,5 +1,5 @@
 import { createWaveform, measurePeak, measureRms } from './levels';
-import { encodePcm, encodeWav } from './pcm';
+import { BYTES_PER_SAMPLE, decodePcm, encodePcm, encodeWav } from './pcm';
 import { concatenateSamples, SAMPLE_RATE, toDurationMs } from './signal-processor';
 import { createVoiceFilter, type VoiceFilter } from './voice-filters';
 
@@ -9,6 +9,8 @@ const TARGET_PEAK = 0.89;
 const MAX_GAIN = 32;
 const FADE_LENGTH = SAMPLE_RATE / 200;
 const AMPLITUDE_WINDOW_LENGTH = SAMPLE_RATE / 50;
+/** Three seconds of audio are filtered between two turns of the event loop. */
+const BATCH_BYTE_COUNT = 3 * SAMPLE_RATE * BYTES_PER_SAMPLE;
 
 export type EncodedVoice = { wav: Uint8Array; durationMs: number; waveform: number[] };
 
@@ -56,4 +58,14 @@ export function createVoiceEncoder(filter: VoiceFilter): VoiceEncoder {
       };
     },
   };
+}
+
+/** Filters stored 16-bit PCM in batches, so that a long recording does not block touches. */
+export async function encodeVoice(pcm: Uint8Array, filter: VoiceFilter): Promise<EncodedVoice> {
+  const encoder = createVoiceEncoder(filter);
+  for (let start = 0; start < pcm.length; start += BATCH_BYTE_COUNT) {
+    if (start > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    encoder.write(decodePcm(pcm.subarray(start, start + BATCH_BYTE_COUNT)));
+  }
+  return encoder.finish();
 }

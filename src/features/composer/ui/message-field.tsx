@@ -1,0 +1,72 @@
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { createThemedStyles, radii, sizes, typography, useTheme } from '@/shared/theme';
+import { Text } from '@/shared/ui';
+
+const VERTICAL_PADDING = (sizes.composer - typography.body.lineHeight) / 2;
+const MAX_LINE_COUNT = 5;
+
+type MessageFieldProps = {
+  ref: Ref<TextInput>;
+  text: string;
+  placeholder: string;
+  remainingCount: number | null;
+  trailing: ReactNode;
+  onChangeText: (text: string) => void;
+};
+
+export function MessageField({ text, remainingCount, trailing, ...inputProps }: MessageFieldProps) {
+  const { t } = useTranslation('composer');
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <TextInput
+          aria-label={t('message')}
+          value={text}
+          multiline
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.text}
+          style={styles.input}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {remainingCount !== null && (
+        <Text
+          aria-live="polite"
+          variant="caption"
+          weight="semiBold"
+          color={remainingCount < 0 ? 'danger' : 'secondaryText'}
+          style={styles.counter}
+        >
+          {remainingCount < 0
+            ? t('charactersOver', { count: -remainingCount })
+            : t('charactersLeft', { count: remainingCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { flex: 1, borderRadius: radii.bubble, backgroundColor: colors.surface },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 16 },
+  input: {
+    ...typography.body,
+    flex: 1,
+    minHeight: sizes.composer,
+    maxHeight: MAX_LINE_COUNT * typography.body.lineHeight + 2 * VERTICAL_PADDING,
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
+    paddingLeft: 18,
+    paddingRight: 0,
+    color: colors.text,
+  },
+  counter: { paddingHorizontal: 18, paddingTop: 4, paddingBottom: 10 },
+}));

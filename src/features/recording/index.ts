@@ -1,0 +1,13 @@
+export { RecorderProvider, useRecorder } from './hooks/recorder-provider';
+export { useFilterLabel } from './hooks/use-filter-label';
+export type { HoldOutcome } from './hooks/use-record-gesture';
+export { useRecorderPhase, useVoiceDraft } from './hooks/use-recorder-state';
+export type { VoiceFilter } from './lib/signal/voice-filters';
+export type { ReplyParent } from './lib/voice-drafts';
+export { CancelHint } from './ui/cancel-hint';
+export { DraftBar } from './ui/draft-bar';
+export { FILTER_ICONS } from './ui/filter-icons';
+export { FilterPickerSheet } from './ui/filter-picker-sheet';
+export { RecordButton } from './ui/record-button';
+export { RecorderNotice } from './ui/recorder-notice';
+export { RecordingBar } from './ui/recording-bar';
