@@ -79,20 +79,23 @@ class Transaction:
         self.call_after_commit(partial(self.context.files.delete, key))
 
     async def enqueue(
-        self,
-        job: Job[ArgumentsT],
-        arguments: ArgumentsT,
-        *,
-        queue: Queue = Queue.DEFAULT,
-        lock: str | None = None,
+        self, job: Job[ArgumentsT], *argument_sets: ArgumentsT, queue: Queue = Queue.DEFAULT
     ) -> None:
-        """Queue a job that commits with this transaction. Jobs with one `lock` run in turn."""
+        """Queue one run of `job` per argument set. The runs commit with this transaction."""
+        if not argument_sets:
+            return
+        job_queue = self.context.job_queue
+        runs = [
+            job_queue.configure_task(job.name, queue=queue, lock=arguments.get_lock()).make_new_job(
+                **arguments.model_dump(mode="json")
+            )
+            for arguments in argument_sets
+        ]
         connection = await self.session.connection()
         raw_connection = await connection.get_raw_connection()
-        deferrer = self.context.job_queue.configure_task(
-            job.name, queue=queue, lock=lock, connection=raw_connection.driver_connection
+        await job_queue.job_manager.batch_defer_jobs_async(
+            runs, connection=raw_connection.driver_connection
         )
-        await deferrer.defer_async(**arguments.model_dump(mode="json"))
 
     async def run_commit_callbacks(self) -> None:
         for callback in self._commit_callbacks:

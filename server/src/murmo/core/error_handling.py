@@ -8,6 +8,7 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic import ValidationError
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -18,6 +19,7 @@ from murmo.core.errors import (
     InvalidInputError,
     UnavailableError,
 )
+from murmo.core.schemas import RequestT
 
 logger = structlog.get_logger()
 
@@ -29,6 +31,16 @@ def create_validation_error(problems: Sequence[Mapping[str, Any]]) -> InvalidInp
     """Name the first invalid field, without repeating its value."""
     location = ".".join(str(part) for part in problems[0]["loc"]) or "body"
     return InvalidInputError(f"{location}: {problems[0]['msg']}")
+
+
+def parse_request(request_type: type[RequestT], data: object) -> RequestT:
+    """Validate JSON bytes, or an already decoded value."""
+    try:
+        if isinstance(data, bytes):
+            return request_type.model_validate_json(data)
+        return request_type.model_validate(data)
+    except ValidationError as error:
+        raise create_validation_error(error.errors()) from None
 
 
 def convert_to_api_error(error: Exception) -> ApiError:

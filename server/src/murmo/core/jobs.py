@@ -6,7 +6,14 @@ from typing import Generic, TypeVar
 
 from pydantic import BaseModel
 
-ArgumentsT = TypeVar("ArgumentsT", bound=BaseModel)
+
+class JobArguments(BaseModel):
+    def get_lock(self) -> str | None:
+        """Jobs with the same lock run one at a time."""
+        return None
+
+
+ArgumentsT = TypeVar("ArgumentsT", bound=JobArguments)
 
 
 class Queue(StrEnum):

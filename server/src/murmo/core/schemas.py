@@ -17,6 +17,9 @@ class RequestModel(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True)
 
 
+RequestT = TypeVar("RequestT", bound=RequestModel)
+
+
 class ResponseModel(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel,

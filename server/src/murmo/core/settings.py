@@ -58,8 +58,6 @@ class RateLimits(BaseModel):
 class Settings(ModelSettings, DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     file_directory: Path = user_data_path("murmo") / "files"
-    allowed_origins: list[str] = []
-    """Browser origins that may call the API. The phone app needs none."""
     run_worker: bool = True
     """Whether the server process also runs jobs and sweeps."""
     engine_process_count: int | None = Field(default=None, ge=1)

@@ -2,13 +2,11 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
-from typing import Generic, TypeVar
+from typing import Generic
 from uuid import UUID
 
 from murmo.core.context import Context
-from murmo.core.schemas import RequestModel, ResponseModel
-
-RequestT = TypeVar("RequestT", bound=RequestModel)
+from murmo.core.schemas import RequestT, ResponseModel
 
 
 @dataclass(frozen=True)

@@ -10,7 +10,6 @@ from typing import Any, Generic
 import procrastinate
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from psycopg_pool import AsyncConnectionPool
 
 from murmo.core.context import Context, get_system_time
 from murmo.core.jobs import ArgumentsT, Job, Queue
@@ -46,9 +45,7 @@ class Sweep:
 
 
 def create_job_queue(database_url: str) -> procrastinate.App:
-    connector = procrastinate.PsycopgConnector(
-        conninfo=database_url, min_size=1, max_size=6, check=AsyncConnectionPool.check_connection
-    )
+    connector = procrastinate.PsycopgConnector(conninfo=database_url, min_size=1, max_size=6)
     return procrastinate.App(connector=connector)
 
 
@@ -91,6 +88,7 @@ async def retry_stalled_jobs(context: Context) -> None:
 
 @asynccontextmanager
 async def run_worker(context: Context, sweeps: Sequence[Sweep]) -> AsyncIterator[None]:
+    await context.services.inference.start()
     scheduler = AsyncIOScheduler(job_defaults={"misfire_grace_time": None, "coalesce": True})
     for sweep in [*sweeps, Sweep(retry_stalled_jobs, timedelta(seconds=HEARTBEAT_SECONDS))]:
         scheduler.add_job(

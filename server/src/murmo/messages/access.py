@@ -20,7 +20,9 @@ def is_readable_by_member() -> ColumnElement[bool]:
 
 def select_readable_messages(user_id: UUID) -> Select[Message]:
     return (
-        select(Message).join(Membership, is_readable_by_member()).where(Membership.user_id == user_id)
+        select(Message)
+        .join(Membership, is_readable_by_member())
+        .where(Membership.user_id == user_id)
     )
 
 

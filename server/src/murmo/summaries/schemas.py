@@ -17,7 +17,6 @@ class SummaryRequest(RequestModel):
 
 class BulletResponse(ResponseModel):
     text: str
-    language: str | None
     sender_id: UUID
     message_id: UUID
     sequence: int

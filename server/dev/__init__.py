@@ -1,0 +1,1 @@
+"""The development entry point and its stand-ins. The server in `src/` never imports this."""

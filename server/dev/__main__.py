@@ -1,0 +1,47 @@
+"""The development entry point: `python -m dev`."""
+
+import signal
+import sys
+from contextlib import ExitStack
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from dev.app import create_development_app
+from dev.databases import (
+    create_missing_database,
+    create_temporary_database,
+    get_development_database_url,
+)
+from dev.settings import DevelopmentSettings
+from murmo.core.migrations import upgrade_database
+
+
+def run_server(
+    host: Annotated[str, typer.Option(envvar="HOST")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+    demo_data: Annotated[bool, typer.Option(help="Seed the demo people once.")] = True,
+    temporary_database: Annotated[
+        bool, typer.Option(help="Use a database and files that are removed on exit.")
+    ] = False,
+) -> None:
+    # uvicorn raises SIGTERM again after its shutdown, which by default would skip the clean-up.
+    signal.signal(signal.SIGTERM, lambda _number, _frame: sys.exit(0))
+    with ExitStack() as stack:
+        if temporary_database:
+            settings = DevelopmentSettings(
+                database_url=stack.enter_context(create_temporary_database()),
+                file_directory=Path(stack.enter_context(TemporaryDirectory())),
+            )
+        else:
+            settings = DevelopmentSettings(database_url=get_development_database_url())
+            create_missing_database(settings.database_url)
+            upgrade_database(settings.database_url)
+        uvicorn.run(create_development_app(settings), host=host, port=port, access_log=False)
+
+
+if __name__ == "__main__":
+    typer.run(run_server)

@@ -1,0 +1,34 @@
+"""Routes that only the development entry has."""
+
+from fastapi import APIRouter
+from pydantic import AwareDatetime
+
+from dev.clock import AdjustableClock
+from dev.mailbox import Mailbox
+from murmo.core.errors import NotFoundError
+from murmo.core.schemas import RequestModel
+
+
+class ClockRequest(RequestModel):
+    time: AwareDatetime | None
+
+
+def create_development_router(mailbox: Mailbox, clock: AdjustableClock) -> APIRouter:
+    router = APIRouter(prefix="/dev", include_in_schema=False)
+
+    @router.get("/mailbox")
+    async def read_code(email: str) -> dict[str, str]:
+        code = mailbox.codes_by_email.get(email.strip().lower())
+        if code is None:
+            raise NotFoundError(f"No code was sent to {email}.")
+        return {"code": code}
+
+    @router.put("/clock", status_code=204)
+    async def set_clock(body: ClockRequest) -> None:
+        """Set the server's time, or return to the system's with null."""
+        if body.time is None:
+            clock.reset()
+        else:
+            clock.set_time(body.time)
+
+    return router

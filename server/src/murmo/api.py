@@ -1,0 +1,77 @@
+"""The HTTP API, and its OpenAPI document, which also describes the socket events."""
+
+from collections.abc import Mapping
+from importlib.metadata import version
+from typing import Any
+
+from fastapi import Depends, FastAPI
+from pydantic import BaseModel, create_model
+from pydantic.json_schema import models_json_schema
+from starlette.types import ASGIApp
+
+from murmo import features, health
+from murmo.core.dependencies import limit_address_rate
+from murmo.core.error_handling import BodyLimitErrorMiddleware, add_error_handlers
+from murmo.core.errors import ErrorResponse
+from murmo.messages.schemas import SendVoiceRequest
+
+MAX_JSON_BODY_BYTES = 256 * 1024
+SCHEMA_REFERENCE_TEMPLATE = "#/components/schemas/{model}"
+
+
+def create_event_map(name: str, types_by_event: Mapping[str, Any]) -> type[BaseModel]:
+    fields: dict[str, Any] = {event: (type_, ...) for event, type_ in types_by_event.items()}
+    return create_model(name, **fields)
+
+
+def create_extra_schemas() -> dict[str, Any]:
+    """Describe the socket events, and the one request body that no route signature names."""
+    handlers = features.SOCKET_HANDLERS
+    request_models = [
+        SendVoiceRequest,
+        create_event_map("ClientEvents", {item.name: item.request_type for item in handlers}),
+    ]
+    response_models = [
+        create_event_map(
+            "ClientAcknowledgements", {item.name: item.response_type for item in handlers}
+        ),
+        create_event_map(
+            "ServerEvents", {event.name: event.payload_type for event in features.SERVER_EVENTS}
+        ),
+    ]
+    _, document = models_json_schema(
+        [(model, "validation") for model in request_models]
+        + [(model, "serialization") for model in response_models],
+        ref_template=SCHEMA_REFERENCE_TEMPLATE,
+    )
+    return dict(document["$defs"])
+
+
+class Api(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        # FastAPI puts its body limit outside the middleware that `add_middleware` adds.
+        return BodyLimitErrorMiddleware(super().build_middleware_stack())
+
+    def openapi(self) -> dict[str, Any]:
+        document = super().openapi()
+        schemas = create_extra_schemas() | document["components"]["schemas"]
+        document["components"]["schemas"] = dict(sorted(schemas.items()))
+        return document
+
+
+def create_api(**options: Any) -> FastAPI:
+    api = Api(
+        title="Murmo",
+        version=version("murmo"),
+        max_body_size=MAX_JSON_BODY_BYTES,
+        responses={"default": {"model": ErrorResponse, "description": "An error"}},
+        generate_unique_id_function=lambda route: route.name,
+        docs_url=None,
+        redoc_url=None,
+        **options,
+    )
+    add_error_handlers(api)
+    api.include_router(health.router)
+    for router in features.ROUTERS:
+        api.include_router(router, dependencies=[Depends(limit_address_rate)])
+    return api

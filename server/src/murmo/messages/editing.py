@@ -1,0 +1,170 @@
+"""Changes that members make to a sent message."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from murmo.conversations.direct import require_reachable_peer
+from murmo.conversations.locking import LockedConversation, find_and_lock_conversation
+from murmo.core.context import Transaction
+from murmo.core.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
+from murmo.engines.emotion import Emotion
+from murmo.messages.access import get_readable_message
+from murmo.messages.enrichment import clear_enrichment, enrich_inline, queue_enrichment
+from murmo.messages.models import Message, MessageKind, TranscriptStatus
+from murmo.messages.schemas import MessageResponse
+from murmo.messages.timeline import lock_message, publish_change
+from murmo.messages.transcription import finish_transcription, start_transcription
+from murmo.summaries.models import Summary
+
+
+async def lock_readable_message(
+    transaction: Transaction, message_id: UUID, user_id: UUID
+) -> tuple[LockedConversation, Message]:
+    message = await get_readable_message(transaction, message_id, user_id=user_id)
+    locked = await lock_message(
+        transaction, conversation_id=message.conversation_id, message_id=message_id
+    )
+    if locked is None or user_id not in locked[0].member_ids:
+        raise NotFoundError(f"Message {message_id} does not exist.")
+    if message.kind is MessageKind.SYSTEM:
+        raise ForbiddenError(f"Message {message_id} is a system message.")
+    return locked
+
+
+def require_sender(message: Message, user_id: UUID) -> None:
+    if message.sender_id != user_id:
+        raise ForbiddenError(
+            f"Only the sender may change message {message.id}.", code=ErrorCode.NOT_SENDER
+        )
+
+
+def require_not_deleted(message: Message) -> None:
+    if message.deleted_at is not None:
+        raise NotFoundError(f"Message {message.id} was deleted.")
+
+
+def require_recording(message: Message) -> None:
+    require_not_deleted(message)
+    if message.audio_key is None:
+        raise InvalidInputError(f"Message {message.id} has no recording.")
+
+
+async def delete_quoting_summaries(transaction: Transaction, message: Message) -> None:
+    await transaction.session.execute(
+        delete(Summary).where(
+            Summary.conversation_id == message.conversation_id,
+            Summary.bullets.contains([{"messageId": str(message.id)}]),
+        )
+    )
+
+
+async def erase_message(
+    transaction: Transaction, conversation: LockedConversation, message: Message
+) -> MessageResponse:
+    await delete_quoting_summaries(transaction, message)
+    if message.audio_key is not None:
+        transaction.delete_file(message.audio_key)
+    message.deleted_at = transaction.get_time()
+    message.text = message.transcript = message.source_language = None
+    message.audio_key = message.duration_ms = message.waveform = message.filter = None
+    message.transcript_status = message.transcript_deadline = None
+    message.transcript_corrected = message.emotion_overridden = False
+    message.reactions = {}
+    clear_enrichment(message)
+    return publish_change(transaction, conversation, message)
+
+
+async def delete_message(
+    transaction: Transaction, message_id: UUID, *, user_id: UUID
+) -> MessageResponse:
+    conversation, message = await lock_readable_message(transaction, message_id, user_id)
+    require_sender(message, user_id)
+    if message.deleted_at is not None:
+        return MessageResponse.model_validate(message)
+    return await erase_message(transaction, conversation, message)
+
+
+async def erase_sent_messages(transaction: Transaction, sender_id: UUID) -> None:
+    """Delete everything that a user sent, also in conversations that they left."""
+    sent_messages = select(Message).where(
+        Message.sender_id == sender_id,
+        Message.kind != MessageKind.SYSTEM,
+        Message.deleted_at.is_(None),
+    )
+    conversation_ids = await transaction.session.scalars(
+        sent_messages.with_only_columns(Message.conversation_id)
+        .distinct()
+        .order_by(Message.conversation_id)
+    )
+    for conversation_id in conversation_ids:
+        if conversation := await find_and_lock_conversation(transaction, conversation_id):
+            for message in await transaction.session.scalars(
+                sent_messages.where(Message.conversation_id == conversation_id)
+            ):
+                await erase_message(transaction, conversation, message)
+
+
+async def set_reaction(
+    transaction: Transaction, message_id: UUID, emoji: str | None, *, user_id: UUID
+) -> MessageResponse:
+    """A user has at most one reaction on a message. None removes it."""
+    conversation, message = await lock_readable_message(transaction, message_id, user_id)
+    require_not_deleted(message)
+    await require_reachable_peer(transaction, conversation, user_id)
+    reactions = {key: value for key, value in message.reactions.items() if key != str(user_id)}
+    if emoji is not None:
+        reactions[str(user_id)] = emoji
+    message.reactions = reactions
+    return publish_change(transaction, conversation, message)
+
+
+async def override_emotion(
+    transaction: Transaction, message_id: UUID, emotion: Emotion, *, user_id: UUID
+) -> MessageResponse:
+    conversation, message = await lock_readable_message(transaction, message_id, user_id)
+    require_sender(message, user_id)
+    require_not_deleted(message)
+    message.emotion = emotion
+    message.emotion_score = 1.0
+    message.emotion_overridden = True
+    return publish_change(transaction, conversation, message)
+
+
+async def correct_transcript(
+    transaction: Transaction, message_id: UUID, transcript: str, *, user_id: UUID
+) -> MessageResponse:
+    conversation, message = await lock_readable_message(transaction, message_id, user_id)
+    require_sender(message, user_id)
+    require_recording(message)
+    await delete_quoting_summaries(transaction, message)
+    clear_enrichment(message)
+    finish_transcription(message, TranscriptStatus.DONE)
+    message.transcript = transcript
+    message.transcript_corrected = True
+    message.source_language = transaction.context.services.inference.detect_language(
+        transcript, message.source_language or conversation.get_member(user_id).language
+    )
+    enrich_inline(message, transcript)
+    await queue_enrichment(transaction, message, conversation.get_readers(message.sequence))
+    return publish_change(transaction, conversation, message)
+
+
+async def transcribe_again(
+    transaction: Transaction, message_id: UUID, language: str | None, *, user_id: UUID
+) -> MessageResponse:
+    """Any reader may retry a transcript that is missing. Only the sender chooses a `language`."""
+    context = transaction.context
+    rate = context.settings.rate_limits.transcriptions_per_account
+    await context.rate_limiter.consume(rate, key=f"transcriptions:{user_id}")
+    conversation, message = await lock_readable_message(transaction, message_id, user_id)
+    require_recording(message)
+    if language is not None:
+        require_sender(message, user_id)
+    elif message.transcript_status in (TranscriptStatus.PENDING, TranscriptStatus.DONE):
+        return MessageResponse.model_validate(message)
+    await delete_quoting_summaries(transaction, message)
+    clear_enrichment(message)
+    language = language or message.source_language or conversation.get_member(user_id).language
+    await start_transcription(transaction, message, language)
+    return publish_change(transaction, conversation, message)

@@ -1,0 +1,123 @@
+"""Accepts new text and voice messages, from HTTP and sockets alike."""
+
+import asyncio
+from typing import BinaryIO
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from murmo.conversations.direct import require_reachable_peer
+from murmo.conversations.locking import LockedConversation, lock_conversation
+from murmo.core.context import Context, Transaction
+from murmo.core.errors import ConflictError, NotFoundError
+from murmo.media.audio import convert_recording
+from murmo.messages.access import select_readable_messages
+from murmo.messages.enrichment import enrich_inline, queue_enrichment
+from murmo.messages.models import Message, MessageKind, TranscriptStatus
+from murmo.messages.schemas import MessageResponse, SendRequest, SendTextRequest, SendVoiceRequest
+from murmo.messages.timeline import append_message
+from murmo.messages.transcription import start_transcription
+
+
+async def find_duplicate(
+    transaction: Transaction,
+    conversation: LockedConversation,
+    request: SendRequest,
+    sender_id: UUID,
+) -> MessageResponse | None:
+    """Return the message that an earlier attempt with the same client id stored."""
+    message = await transaction.session.scalar(
+        select(Message).where(
+            Message.sender_id == sender_id, Message.client_id == request.client_id
+        )
+    )
+    if message is None:
+        return None
+    first_sequence = conversation.get_member(sender_id).first_sequence
+    if message.conversation_id != conversation.row.id or message.sequence < first_sequence:
+        raise ConflictError(f"clientId {request.client_id} belongs to another message.")
+    return MessageResponse.model_validate(message)
+
+
+async def create_message(
+    transaction: Transaction,
+    conversation: LockedConversation,
+    request: SendRequest,
+    sender_id: UUID,
+) -> Message:
+    """Check that the sender may post, and return the fields that all kinds share."""
+    await require_reachable_peer(transaction, conversation, sender_id)
+    message = Message(
+        id=uuid4(),
+        sender_id=sender_id,
+        client_id=request.client_id,
+        translations={},
+        content_version=0,
+    )
+    if request.parent_id is not None:
+        parent = await transaction.session.scalar(
+            select_readable_messages(sender_id).where(
+                Message.id == request.parent_id, Message.conversation_id == conversation.row.id
+            )
+        )
+        if parent is None:
+            raise NotFoundError(f"parentId {request.parent_id} is not in this conversation.")
+        message.parent_id = parent.id
+        message.parent_sequence = parent.sequence
+    return message
+
+
+async def send_text(
+    context: Context, request: SendTextRequest, *, sender_id: UUID
+) -> MessageResponse:
+    rate = context.settings.rate_limits.messages_per_account
+    await context.rate_limiter.consume(rate, key=f"messages:{sender_id}")
+    async with context.begin() as transaction:
+        conversation = await lock_conversation(
+            transaction, request.conversation_id, member_id=sender_id
+        )
+        if duplicate := await find_duplicate(transaction, conversation, request, sender_id):
+            return duplicate
+        message = await create_message(transaction, conversation, request, sender_id)
+        if request.synthesized:
+            message.kind = MessageKind.VOICE
+            message.synthesized = True
+            message.transcript = request.text
+            message.transcript_status = TranscriptStatus.DONE
+        else:
+            message.kind = MessageKind.TEXT
+            message.text = request.text
+        message.source_language = context.services.inference.detect_language(
+            request.text, conversation.get_member(sender_id).language
+        )
+        enrich_inline(message, request.text)
+        response = await append_message(transaction, conversation, message)
+        await queue_enrichment(transaction, message, conversation.members)
+        return response
+
+
+async def send_voice(
+    context: Context, request: SendVoiceRequest, audio_file: BinaryIO, *, sender_id: UUID
+) -> MessageResponse:
+    rate = context.settings.rate_limits.transcriptions_per_account
+    await context.rate_limiter.consume(rate, key=f"transcriptions:{sender_id}")
+    recording = await asyncio.to_thread(convert_recording, audio_file)
+    audio_key = f"audio/{uuid4().hex}.m4a"
+    async with context.begin() as transaction:
+        conversation = await lock_conversation(
+            transaction, request.conversation_id, member_id=sender_id
+        )
+        if duplicate := await find_duplicate(transaction, conversation, request, sender_id):
+            return duplicate
+        message = await create_message(transaction, conversation, request, sender_id)
+        # The file is stored after every check, so that a refusal leaves none, and before the
+        # commit, so that an acknowledged message always has its audio.
+        await context.files.save(audio_key, recording.m4a_content)
+        message.kind = MessageKind.VOICE
+        message.audio_key = audio_key
+        message.duration_ms = recording.duration_ms
+        message.waveform = recording.waveform
+        message.filter = request.filter
+        language = request.language or conversation.get_member(sender_id).language
+        await start_transcription(transaction, message, language)
+        return await append_message(transaction, conversation, message)
