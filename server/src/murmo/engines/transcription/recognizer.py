@@ -4,6 +4,7 @@ import os
 from functools import lru_cache
 
 import numpy as np
+import regex
 from moonshine_voice import ModelArch
 from moonshine_voice.transcriber import Transcriber
 
@@ -12,12 +13,14 @@ from murmo.engines.models.store import TranscriptionModel
 from murmo.engines.transcription.chunking import MAX_CHUNK_SECONDS, Span
 
 _MAX_LOADED_MODELS = 2
-_TARGET_PEAK = 0.5
+_TARGET_PEAK = 0.25
 _MAX_GAIN = 100
 # Half of Moonshine's default, which averages away a word as short as "no".
 _DETECTION_WINDOW_SECONDS = 0.25
 # These scripts take more tokens than Moonshine's default limit of 6.5 a second.
 _MAX_TOKENS_PER_SECOND = {"ar": 13, "ja": 13, "zh": 13}
+# Five or more copies of a phrase. People do repeat single words and digits, so those are kept.
+_DECODER_LOOP_PATTERN = regex.compile(r"\b(\p{L}\S* (?:\S+ ){1,12}?)\1{4,}", regex.IGNORECASE)
 
 
 def load_model(model: TranscriptionModel) -> None:
@@ -45,7 +48,12 @@ def recognize_speech(model: TranscriptionModel, samples: Samples) -> str:
     """Return the words in one chunk. It must hold speech: the model invents words for silence."""
     audio = _normalize_gain(samples).tolist()
     transcript = _load_recognizer(model).transcribe_without_streaming(audio, SAMPLE_RATE)
-    return " ".join(line.text for line in transcript.lines).strip()
+    return remove_decoder_loop(" ".join(line.text for line in transcript.lines).strip())
+
+
+def remove_decoder_loop(text: str) -> str:
+    """Keep one copy of a phrase that the decoder repeated until it reached its token limit."""
+    return _DECODER_LOOP_PATTERN.sub(r"\1", text)
 
 
 def _normalize_gain(samples: Samples) -> Samples:

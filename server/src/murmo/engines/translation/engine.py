@@ -20,6 +20,7 @@ from murmo.engines.translation.segmentation import (
     split_long_sentence,
     split_sentences,
 )
+from murmo.engines.translation.stock_phrases import find_stock_translation
 from murmo.engines.translation.vocabulary import Vocabulary
 
 MAX_LOADED_MODELS = 10
@@ -40,6 +41,7 @@ class MessageTranslator:
         )
         self._vocabulary = Vocabulary(source_vocabulary)
         self._source_language = manifest.source_language
+        self._target_language = manifest.target_language
         self._word_separator = get_word_separator(manifest.target_language)
 
     def translate_message(self, text: str) -> str | None:
@@ -93,9 +95,11 @@ class MessageTranslator:
     def _translate_part(self, source: str) -> str:
         """Translate `source`, guarding against a short phrase growing into a memorized sentence.
 
-        The final mark decides whether that happens: "Thank you." gives "Obrigado por enviar uma
-        edição.", and "Thank you!" gives "Obrigado!".
+        The final mark decides whether that happens: "Hello" gives "Olá, óplicech", and "Hello!"
+        gives "Olá!".
         """
+        if stock := find_stock_translation(source, self._source_language, self._target_language):
+            return stock
         translation = self._run_model(source)
         word_count = len(source.split())
         if word_count > _MAX_PHRASE_WORD_COUNT or len(translation.split()) < 2 * word_count:

@@ -10,7 +10,7 @@ from murmo.engines.translation.punctuation import restore_punctuation
 from murmo.engines.translation.vocabulary import Vocabulary
 
 # How much likelier, as a log probability, a capitalized spelling must be to count as a name.
-_CAPITALIZATION_MARGIN = 1.0
+_CAPITALIZATION_MARGIN = 2.5
 
 _PLAIN_PUNCTUATION = str.maketrans(
     {"’": "'", "‘": "'", "“": '"', "”": '"', "„": '"', "—": " - ", "–": "-", "\xa0": " "}

@@ -23,11 +23,14 @@ _ENGLISH_QUESTIONS = (
     rf"{_AUXILIARY}\b)",
     rf"(?:who|what) (?!{_SUBJECT}\b|an?\b)",
     r"how (?:much|many|long|often|come)\b",
-    rf".*, {_AUXILIARY} {_PRONOUN}$",
-    r"(?:want to|any(?:one|body)?) (?!is\b|can\b)",
+    rf".*, (?:{_AUXILIARY} {_PRONOUN}|right|okay|ok|huh)$",
+    # Speech and chat drop the auxiliary.
+    r"(?:why|where|what) you (?:\w+ing\b|at$)",
+    r"(?:you )?want (?:to|me|some|an?) |you (?:ok|okay|all right|there|sure|ready|free|coming)\b",
+    r"any(?:one|body) (?:want|know|have|seen|up for|free|else)|any (?:news|ideas?|plans|chance)\b",
 )
 _QUESTION_STARTS = {
-    "en": rf"(?:(?:{_INTERJECTION}|and|but|so|X\d+),? )*(?:{'|'.join(_ENGLISH_QUESTIONS)})",
+    "en": rf"(?:(?:{_INTERJECTION}|and|but|or|so|now|X\d+),? )*(?:\w+, )?(?:{'|'.join(_ENGLISH_QUESTIONS)})",
     "de": r"(?:wer|was|wann|wo|wohin|woher|warum|wieso|wie|welche[rsnm]?|\w+st du|\w+t ihr)\b",
     "es": r"¿|(?:dónde|adónde|cuándo|cómo|quién|cuál|cuánt[oa]s?|por qué|a qué)\b",
     "fr": r"(?:où|pourquoi|comment|combien|(?:qu')?est-ce|\w+-(?:tu|t-il|t-elle))\b",
@@ -43,7 +46,10 @@ _MISSING_COMMA_PATTERNS = tuple(
     for pattern in (
         rf"^{_INTERJECTION}(?= (?!there\b){_PRONOUN}\b| {_QUESTION_WORD}\b| {_AUXILIARY} )",
         # A tag question: "you like it, don't you".
-        rf"(?<=\w+ \w+)(?<!\b{_QUESTION_WORD}(?: \w+)?)(?= (?:\w+n't) (?:you|it|he|she|we|they)$)",
+        rf"(?<=\w+ \w+)(?<!\b{_QUESTION_WORD}\b.*)"
+        r"(?= (?:\w+n't (?:you|it|he|she|we|they)|(?:is|was|does) (?:he|she)|are (?:you|we|they)"
+        r"|(?:do|did|will|would|can) (?:we|they)|huh)$)",
+        r"(?<=\w+ \w+ \w+)(?<!\b(?:nothing|anything|all))(?= but \w+ \w|(?<! to) please$)",
     )
 )
 _FULL_STOPS = {"hi": "।", "ja": "。", "zh": "。"}
