@@ -6,9 +6,9 @@ import { callApi } from './api';
 import { synthesizeSpeech } from './speech';
 import type { TestUser } from './users';
 
-type Conversation = components['schemas']['Conversation'];
-type Friendship = components['schemas']['Friendship'];
-type Message = components['schemas']['Message'];
+type Conversation = components['schemas']['ConversationResponse'];
+type Friendship = components['schemas']['FriendshipResponse'];
+type Message = components['schemas']['MessageResponse'];
 
 export function sendFriendRequest(sender: TestUser, recipient: TestUser): Promise<Friendship> {
   return callApi(sender, 'POST', '/friendships', { toId: recipient.id });

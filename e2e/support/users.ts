@@ -4,7 +4,8 @@ import type { components } from '@/generated/api';
 
 import { callApi } from './api';
 
-type Profile = components['schemas']['Profile'];
+type Profile = components['schemas']['ProfileResponse'];
+type SignInResponse = components['schemas']['SignInResponse'];
 
 export interface TestAccount {
   id: string;
@@ -29,12 +30,10 @@ export async function getSignInCode(email: string): Promise<string> {
 export async function createAccount(): Promise<TestAccount> {
   const email = createEmail();
   await callApi(null, 'POST', '/auth/code', { email });
-  const { token, accountId } = await callApi<{ token: string; accountId: string }>(
-    null,
-    'POST',
-    '/auth/signin',
-    { email, code: await getSignInCode(email) },
-  );
+  const { token, accountId } = await callApi<SignInResponse>(null, 'POST', '/auth/signin', {
+    email,
+    code: await getSignInCode(email),
+  });
   return { id: accountId, email, token };
 }
 
