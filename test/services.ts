@@ -16,6 +16,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     contacts: createFakeContacts(),
     files: createFakeFiles(),
     microphone: createFakeMicrophone(),
+    photos: { pickSquarePhoto: async () => null },
+    sharing: { shareDownload: async () => undefined },
     speech: createFakeSpeech(),
     ...overrides,
   };

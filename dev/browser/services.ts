@@ -5,6 +5,8 @@ import { createBrowserContacts } from './contacts';
 import { createBrowserDataServices } from './data-services';
 import { createBrowserFiles } from './files';
 import { createBrowserMicrophone } from './microphone';
+import { createBrowserPhotos } from './photos';
+import { createBrowserSharing } from './sharing';
 import { createBrowserSpeech } from './speech';
 
 export function createBrowserServices(serverUrl: string): Services {
@@ -14,6 +16,8 @@ export function createBrowserServices(serverUrl: string): Services {
     contacts: createBrowserContacts(),
     files: createBrowserFiles(),
     microphone: createBrowserMicrophone(),
+    photos: createBrowserPhotos(),
+    sharing: createBrowserSharing(),
     speech: createBrowserSpeech(),
   };
 }

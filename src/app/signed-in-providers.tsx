@@ -4,10 +4,16 @@ import { ConversationsProvider } from '@/features/conversations';
 import { MessagesProvider } from '@/features/messages';
 import { OutboxProvider } from '@/features/outbox';
 import { PlaybackProvider } from '@/features/playback';
+import { useTimeZoneSync } from '@/features/profile';
 import { RecorderProvider } from '@/features/recording';
+
+import { useInterfaceLanguage } from './use-interface-language';
 
 /** The providers that live as long as an account with a profile is signed in. */
 export function SignedInProviders({ children }: { children: ReactNode }) {
+  useInterfaceLanguage();
+  useTimeZoneSync();
+
   return (
     <MessagesProvider>
       <ConversationsProvider>

@@ -5,6 +5,8 @@ import { createContacts } from './contacts';
 import { createDataServices } from './data-services';
 import { createFiles } from './files';
 import { createMicrophone } from './microphone';
+import { createPhotos } from './photos';
+import { createSharing } from './sharing';
 import { createSpeech } from './speech';
 
 export function createNativeServices(serverUrl: string): Services {
@@ -14,6 +16,8 @@ export function createNativeServices(serverUrl: string): Services {
     contacts: createContacts(),
     files: createFiles(),
     microphone: createMicrophone(),
+    photos: createPhotos(),
+    sharing: createSharing(),
     speech: createSpeech(),
   };
 }

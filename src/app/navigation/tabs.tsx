@@ -1,18 +1,27 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { MiniPlayer } from '@/features/playback';
 import { ChatsPage } from '@/pages/chats/chats-page';
 import { EditionsPage } from '@/pages/editions/editions-page';
 import { PeoplePage } from '@/pages/people/people-page';
 import { SettingsPage } from '@/pages/settings/settings-page';
-import type { TabParamList } from '@/shared/navigation';
+import type { PageProps, TabParamList } from '@/shared/navigation';
 
 import { TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-export function Tabs() {
+export function Tabs({ navigation }: PageProps<'Tabs'>) {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <MiniPlayer onOpen={(location) => navigation.navigate('Conversation', location)} />
+          <TabBar {...props} />
+        </>
+      )}
+    >
       <Tab.Screen name="Chats" component={ChatsPage} />
       <Tab.Screen name="People" component={PeoplePage} />
       <Tab.Screen name="Editions" component={EditionsPage} />

@@ -3,6 +3,8 @@ import type { ContactsService } from './contacts';
 import type { DataServices } from './data-services';
 import type { FileService } from './files';
 import type { MicrophoneService } from './microphone';
+import type { PhotoService } from './photos';
+import type { SharingService } from './sharing';
 import type { SpeechService } from './speech';
 
 /** Everything that depends on the device. An entry point builds it and passes it to `App`. */
@@ -11,5 +13,7 @@ export interface Services extends DataServices {
   contacts: ContactsService;
   files: FileService;
   microphone: MicrophoneService;
+  photos: PhotoService;
+  sharing: SharingService;
   speech: SpeechService;
 }

@@ -1,18 +1,18 @@
-import { FlatList, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { spacing } from '@/shared/theme';
 
-const renderScrollView = (props: ScrollViewProps) => <KeyboardAwareScrollView {...props} />;
+import { ScrollContent } from './scroll-content';
 
-/** A virtualized list of rows with the margins of `ScrollContent`. It scrolls clear of the keyboard. */
-export function CardList<Item>(props: FlatListProps<Item>) {
+type CardListProps<Item> = FlatListProps<Item> & { footer?: ReactNode };
+
+/** A virtualized `ScrollContent`. */
+export function CardList<Item>({ footer, ...props }: CardListProps<Item>) {
   return (
     <FlatList
-      renderScrollComponent={renderScrollView}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={(scrollProps) => <ScrollContent {...scrollProps} footer={footer} />}
       style={styles.list}
-      contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.section}
       ListFooterComponentStyle={styles.section}
       {...props}
@@ -22,11 +22,5 @@ export function CardList<Item>(props: FlatListProps<Item>) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: spacing.row,
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.screen,
-  },
   section: { gap: spacing.row },
 });
