@@ -1,0 +1,19 @@
+import type { Schemas } from '@/shared/api';
+import { useErrorToast } from '@/shared/ui';
+
+import { useUpdateMembership } from './use-conversation-mutations';
+
+export function useConversationPreferences({ id, pinned, muted }: Schemas['ConversationResponse']) {
+  const { mutateAsync } = useUpdateMembership();
+  const showError = useErrorToast();
+
+  // Pinning unmounts the caller's row, which would drop an `onError` passed to `mutate`.
+  function updatePreferences(changes: { pinned?: boolean; muted?: boolean }): void {
+    mutateAsync({ conversationId: id, ...changes }).catch(showError);
+  }
+
+  return {
+    togglePinned: () => updatePreferences({ pinned: !pinned }),
+    toggleMuted: () => updatePreferences({ muted: !muted }),
+  };
+}
