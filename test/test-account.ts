@@ -9,7 +9,7 @@ import { createFakeFiles } from './fake-audio-services';
 import { FakeSocket } from './fake-socket';
 import { createMemoryDataServices } from './memory-data-services';
 
-/** Handlers by method and OpenAPI path, such as `GET /users/{user_id}`. */
+/** Handlers by method and OpenAPI path, such as `GET /users/{id}`. */
 export type Routes = Record<string, (request: HttpRequest) => unknown>;
 
 export function createSessionServices(serverUrl?: string) {

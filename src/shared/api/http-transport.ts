@@ -10,7 +10,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface HttpRequest {
   method: Method;
-  /** An OpenAPI path template, such as `/users/{user_id}`. */
+  /** An OpenAPI path template, such as `/users/{id}`. */
   route: string;
   path?: Record<string, string | number>;
   query?: Record<string, unknown>;

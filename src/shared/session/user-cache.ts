@@ -18,7 +18,7 @@ export function getUserQuery(api: ApiClient, userId: string) {
   return queryOptions({
     ...USER_DEFAULTS,
     queryKey: getUserKey(userId),
-    queryFn: () => catchNotFound(api.get('/users/{user_id}', { path: { user_id: userId } })),
+    queryFn: () => catchNotFound(api.get('/users/{id}', { path: { id: userId } })),
   });
 }
 

@@ -24,6 +24,7 @@ export const getMessageKey = (conversationId: string, messageId: string) =>
 export class MessageSync {
   readonly timelines: TimelineCache;
   private readonly knownRevisions = new Map<string, number>();
+  private readonly firstSequences = new Map<string, number>();
   private readonly messageListeners = new ListenerSet<[Message]>();
   private readonly catchUps = new TaskRunner((conversationId) => this.catchUp(conversationId));
 
@@ -45,7 +46,8 @@ export class MessageSync {
       queryClient.getQueryCache().subscribe((event) => {
         if (event.type !== 'updated' || event.action.type !== 'success') return;
         const [scope, conversationId] = event.query.queryKey;
-        if (scope === 'timeline' || scope === 'timeline-around') this.checkRevision(conversationId);
+        if (scope === 'timeline' || scope === 'timeline-around')
+          this.checkTimelines(conversationId);
       }),
       () => this.catchUps.cancelAll(),
     );
@@ -64,13 +66,8 @@ export class MessageSync {
   /** Brings the conversation's timelines up to a state that the server has reported. */
   reconcile({ id, revision, firstSequence }: Schemas['ConversationResponse']): void {
     this.recordRevision(id, revision);
-    // A member who was removed and added again may no longer read the earlier messages.
-    const hasUnreadableMessage = this.timelines
-      .getAll(id)
-      .flatMap(({ messages, parents }) => [...messages.slice(0, 1), ...Object.values(parents)])
-      .some(({ sequence }) => sequence < firstSequence);
-    if (hasUnreadableMessage) this.clearConversation(id);
-    this.checkRevision(id);
+    this.firstSequences.set(id, firstSequence);
+    this.checkTimelines(id);
   }
 
   /** Erases every cached message of the conversation. */
@@ -139,11 +136,18 @@ export class MessageSync {
     return { revision, changeCount: (this.knownRevisions.get(conversationId) ?? 0) - revision };
   }
 
-  private checkRevision(conversationId: string): void {
-    if (this.getLag(conversationId).changeCount > 0) this.catchUps.schedule(conversationId);
+  private checkTimelines(conversationId: string): void {
+    // A member who was removed and added again may no longer read the earlier messages.
+    const firstSequence = this.firstSequences.get(conversationId) ?? 0;
+    const hasUnreadableMessage = this.timelines
+      .getAll(conversationId)
+      .flatMap(({ messages, parents }) => [...messages.slice(0, 1), ...Object.values(parents)])
+      .some(({ sequence }) => sequence < firstSequence);
+    if (hasUnreadableMessage) this.clearConversation(conversationId);
+    else if (this.getLag(conversationId).changeCount > 0) this.catchUps.schedule(conversationId);
   }
 
-  /** Applies one page of changes. `checkRevision` then schedules the next, if there is one. */
+  /** Applies one page of changes. `checkTimelines` then schedules the next, if there is one. */
   private async catchUp(conversationId: string): Promise<void> {
     const { revision: afterRevision, changeCount } = this.getLag(conversationId);
     if (changeCount <= 0) return;

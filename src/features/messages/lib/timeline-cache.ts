@@ -47,11 +47,17 @@ export class TimelineCache {
     );
   }
 
+  /** Returns the conversations that have a timeline, loaded or loading. */
   getConversationIds(): string[] {
     const queries = this.queryClient.getQueryCache().findAll({ queryKey: ['timeline'] });
     const latestIds = queries.map(({ queryKey }) => String(queryKey[1]));
     const ids = new Set([...latestIds, ...this.anchorsByConversation.keys()]);
-    return [...ids].filter((id) => this.getAll(id).length > 0);
+    return [...ids].filter((id) =>
+      this.getAnchors(id).some((anchor) => {
+        const state = this.queryClient.getQueryState(getTimelineKey(id, anchor));
+        return state?.data !== undefined || state?.fetchStatus === 'fetching';
+      }),
+    );
   }
 
   /** Whether a screen shows one of the conversation's timelines. */

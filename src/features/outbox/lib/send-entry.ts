@@ -22,7 +22,7 @@ export async function sendEntry(
     return realtime.request('message:send', {
       conversationId,
       clientId,
-      parentId: parent?.id,
+      parentId: parent?.id ?? null,
       text: entry.text,
       synthesized: entry.synthesized ?? false,
     });
