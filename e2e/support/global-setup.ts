@@ -16,7 +16,7 @@ const HOST = '127.0.0.1';
 
 /** Exports the browser preview into `directory`, serves it and returns its address. */
 async function serveExportedApp(directory: string): Promise<string> {
-  await runExpo(['export', 'dev/browser', '--platform', 'web', '--output-dir', directory], {
+  await runExpo(['export', '--platform', 'web', '--output-dir', directory, 'dev/browser'], {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const server = createServer(sirv(directory, { single: true }));
