@@ -1,15 +1,15 @@
 """What `murmo accounts` and `murmo reports` share."""
 
 import asyncio
+import sys
 from collections.abc import Awaitable, Callable, Mapping
-from typing import NoReturn, TypeVar
+from typing import TypeVar
 
 import regex
 import typer
-from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from murmo.commands.startup import require_database, require_valid_settings
 from murmo.core.database import create_database_engine
 from murmo.core.errors import ApiError
 from murmo.core.settings import DatabaseSettings
@@ -18,11 +18,6 @@ ResultT = TypeVar("ResultT")
 Operation = Callable[[AsyncSession], Awaitable[ResultT]]
 
 CONTROL_PATTERN = regex.compile(r"[\p{Control}\p{Bidi_Control}]")
-
-
-def exit_with_error(message: str) -> NoReturn:
-    typer.echo(message, err=True)
-    raise typer.Exit(1)
 
 
 async def run_in_transaction(settings: DatabaseSettings, operation: Operation[ResultT]) -> ResultT:
@@ -35,16 +30,13 @@ async def run_in_transaction(settings: DatabaseSettings, operation: Operation[Re
 
 
 def run_operation(operation: Operation[ResultT]) -> ResultT:
-    try:
-        settings = DatabaseSettings()
-    except ValidationError:
-        exit_with_error("Set DATABASE_URL to the address of the PostgreSQL database.")
+    require_valid_settings(DatabaseSettings)
+    settings = DatabaseSettings()
+    require_database(settings.database_url)
     try:
         return asyncio.run(run_in_transaction(settings, operation))
     except ApiError as error:
-        exit_with_error(error.body.message)
-    except OperationalError as error:
-        exit_with_error(f"The database at DATABASE_URL is unreachable: {error.orig}")
+        sys.exit(error.body.message)
 
 
 def print_record(fields: Mapping[str, object | None]) -> None:

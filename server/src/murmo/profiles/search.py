@@ -16,9 +16,14 @@ CANDIDATE_COUNT = 100
 """Per kind of match. It bounds the ranking of a query that matches thousands of profiles."""
 
 
+def fold_name(text: str) -> str:
+    """Phone keyboards type a curly apostrophe where others type a straight one."""
+    return fold_text(text).replace("’", "'")
+
+
 def create_search_text(*, handle: str, display_name: str) -> str:
     """Every word has a space on both sides, so that word boundaries are indexed too."""
-    return f" {handle} {fold_text(display_name)} "
+    return f" {handle} {fold_name(display_name)} "
 
 
 def list_bigrams(text: str) -> list[str]:
@@ -37,7 +42,7 @@ def has_all_bigrams(fragments: list[str]) -> ColumnElement[bool]:
 
 async def search_user_ids(transaction: Transaction, query: str, *, viewer_id: UUID) -> list[UUID]:
     """Rank the exact handle first, then friends, whole words, word starts and other matches."""
-    words = [word.removeprefix("@") for word in fold_text(query).split() if word != "@"]
+    words = fold_name(query).lstrip("@ ").split()
     if len("".join(words)) < MIN_QUERY_LENGTH:
         return []
     whole_words = [f" {word} " for word in words]
