@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { ConversationsProvider } from '@/features/conversations';
+import { usePeopleUpdates } from '@/features/friends';
 import { MessagesProvider } from '@/features/messages';
+import { useBlockUpdates } from '@/features/moderation';
 import { OutboxProvider } from '@/features/outbox';
 import { PlaybackProvider } from '@/features/playback';
 import { useTimeZoneSync } from '@/features/profile';
@@ -13,6 +15,8 @@ import { useInterfaceLanguage } from './use-interface-language';
 export function SignedInProviders({ children }: { children: ReactNode }) {
   useInterfaceLanguage();
   useTimeZoneSync();
+  useBlockUpdates();
+  usePeopleUpdates();
 
   return (
     <MessagesProvider>

@@ -15,9 +15,9 @@ async function sendAction(api: ApiClient, person: Person, action: FriendshipActi
     return (await api.post('/friendships', { body: { toId: person.id } })).person;
   if (!person.friendshipId) throw new Error(`The action ${action} needs person.friendshipId.`);
 
-  const path = { friendship_id: person.friendshipId };
-  if (action === 'unfriend') return api.delete('/friendships/{friendship_id}', { path });
-  return (await api.post(`/friendships/{friendship_id}/${action}`, { path })).person;
+  const path = { id: person.friendshipId };
+  if (action === 'unfriend') return api.delete('/friendships/{id}', { path });
+  return (await api.post(`/friendships/{id}/${action}`, { path })).person;
 }
 
 /** Changes the friendship with `person`. A failure is shown in a toast. */

@@ -46,7 +46,7 @@ export function useBlockUpdates(): void {
 export function useBlock() {
   const api = useApi();
   return useMutation({
-    mutationFn: (userId: string) => api.put('/blocks/{user_id}', { path: { user_id: userId } }),
+    mutationFn: (userId: string) => api.put('/blocks/{id}', { path: { id: userId } }),
     onSuccess: useRefreshBlocks(),
   });
 }
@@ -58,7 +58,7 @@ export function useUnblock() {
   const showToast = useToast();
   const refreshBlocks = useRefreshBlocks();
   return useMutation({
-    mutationFn: ({ id }: NamedUser) => api.delete('/blocks/{user_id}', { path: { user_id: id } }),
+    mutationFn: ({ id }: NamedUser) => api.delete('/blocks/{id}', { path: { id } }),
     async onSuccess(_, { displayName }) {
       await refreshBlocks();
       showToast(t('unblock.done', { name: displayName }));
