@@ -84,7 +84,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, style]}
+          style={[styles.input, !props.value && styles.placeholder, style]}
           {...props}
         />
         {trailing}
@@ -140,5 +140,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: 18,
     color: colors.text,
   },
+  placeholder: { fontFamily: fonts.medium },
   value: { flex: 1 },
 }));

@@ -34,4 +34,5 @@ export { Text, type TextProps } from './text';
 export { ToastProvider, useToast } from './toast';
 export { ToggleRow } from './toggle-row';
 export { useDiscardGuard } from './use-discard-guard';
+export { useErrorToast } from './use-error-toast';
 export { Wordmark } from './wordmark';

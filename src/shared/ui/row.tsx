@@ -48,6 +48,7 @@ export function Row({
       {icon && <Icon icon={icon} color={color} />}
       <View style={styles.texts}>
         <Text
+          align="left"
           color={color}
           weight={leading || destructive ? 'bold' : 'medium'}
           numberOfLines={lineLimit}
@@ -55,7 +56,7 @@ export function Row({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="secondaryText" numberOfLines={lineLimit}>
+          <Text variant="secondary" color="secondaryText" align="left" numberOfLines={lineLimit}>
             {subtitle}
           </Text>
         ) : null}

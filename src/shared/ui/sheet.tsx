@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,6 +43,7 @@ function PresentedSheet({
 }: Omit<SheetProps, 'visible'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const modalRef = useRef<BottomSheetModal>(null);
   const closeSheet = useEffectEvent(onClose);
@@ -66,7 +67,7 @@ function PresentedSheet({
     <BottomSheetModal
       ref={modalRef}
       stackBehavior="push"
-      topInset={insets.top + spacing.screen}
+      maxDynamicContentSize={windowHeight - insets.top - spacing.screen}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { ApiError } from '@/shared/api';
-import { useErrorMessage } from '@/shared/lib/use-error-message';
 import { useServices } from '@/shared/services';
 import { DownloadStatusError } from '@/shared/services/sharing';
 import { useAccount } from '@/shared/session';
-import { useToast } from '@/shared/ui';
+import { useErrorToast } from '@/shared/ui';
 
 const TOO_MANY_REQUESTS = 429;
 
@@ -13,8 +12,7 @@ const TOO_MANY_REQUESTS = 429;
 export function useExportData() {
   const { accountId, token, serverUrl } = useAccount();
   const { sharing, network } = useServices();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
 
   function toApiError(error: unknown): ApiError {
     if (error instanceof DownloadStatusError) {
@@ -32,6 +30,6 @@ export function useExportData() {
         fileName: 'murmo-export.zip',
         mimeType: 'application/zip',
       }),
-    onError: (error) => showToast(getErrorMessage(toApiError(error))),
+    onError: (error) => showError(toApiError(error)),
   });
 }

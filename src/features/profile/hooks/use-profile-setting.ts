@@ -1,5 +1,4 @@
-import { useErrorMessage } from '@/shared/lib/use-error-message';
-import { useToast } from '@/shared/ui';
+import { useErrorToast } from '@/shared/ui';
 
 import { useUpdateProfile, type Profile, type ProfileChanges } from './use-profile';
 
@@ -12,11 +11,10 @@ export function useProfileSetting<Name extends keyof ProfileChanges>(
   name: Name,
 ): [Profile[Name], (value: Profile[Name]) => void] {
   const { mutateAsync, isPending, variables } = useUpdateProfile();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
 
   function changeSetting(value: Profile[Name]) {
-    mutateAsync({ [name]: value }).catch((error: unknown) => showToast(getErrorMessage(error)));
+    mutateAsync({ [name]: value }).catch(showError);
   }
 
   return [isPending ? (variables[name] as Profile[Name]) : profile[name], changeSetting];

@@ -1,11 +1,17 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/shared/api';
-import { OptionSheet, QueryPlaceholder } from '@/shared/ui';
+import { CheckRow, QueryPlaceholder, SectionHeader, Sheet } from '@/shared/ui';
 
 import { useLanguages } from '../hooks/use-profile';
 
-type Language = Schemas['LanguageResponse'];
+const COVERAGES = ['full', 'translation', 'transcription', 'none'] as const;
+
+function getCoverage({ canTranscribe, canTranslate }: Schemas['LanguageResponse']) {
+  if (canTranslate) return canTranscribe ? 'full' : 'translation';
+  return canTranscribe ? 'transcription' : 'none';
+}
 
 type LanguageSheetProps = {
   visible: boolean;
@@ -14,11 +20,7 @@ type LanguageSheetProps = {
   onClose: () => void;
 };
 
-function countCapabilities({ canTranscribe, canTranslate }: Language): number {
-  return Number(canTranscribe) + Number(canTranslate);
-}
-
-/** Lists the languages that the server covers best first, and says what the others lack. */
+/** Lists the profile languages, grouped by what the server's models cover. */
 export function LanguageSheet({
   visible,
   selectedLanguage,
@@ -27,29 +29,36 @@ export function LanguageSheet({
 }: LanguageSheetProps) {
   const { t } = useTranslation('profile');
   const query = useLanguages();
-  const languages = [...(query.data ?? [])].sort(
-    (first, second) => countCapabilities(second) - countCapabilities(first),
-  );
-
-  function getLimitation({ canTranscribe, canTranslate }: Language): string | undefined {
-    if (canTranslate) return canTranscribe ? undefined : t('language.noTranscription');
-    return canTranscribe ? t('language.noTranslation') : t('language.noModels');
-  }
+  const sections = COVERAGES.map((coverage) => ({
+    coverage,
+    languages: query.data?.filter((language) => getCoverage(language) === coverage) ?? [],
+  })).filter(({ languages }) => languages.length > 0);
 
   return (
-    <OptionSheet
+    <Sheet
       visible={visible}
       title={t('language.label')}
       subtitle={t('language.hint')}
-      options={languages.map((language) => ({
-        label: language.nativeName,
-        subtitle: getLimitation(language),
-        selected: language.code === selectedLanguage,
-        onPress: () => onSelect(language.code),
-      }))}
       onClose={onClose}
     >
       {!query.data && <QueryPlaceholder query={query} compact />}
-    </OptionSheet>
+      {sections.map(({ coverage, languages }) => (
+        <Fragment key={coverage}>
+          <SectionHeader title={t(`language.coverage.${coverage}`)} />
+          {languages.map(({ code, nativeName }) => (
+            <CheckRow
+              key={code}
+              role="radio"
+              title={nativeName}
+              checked={code === selectedLanguage}
+              onPress={() => {
+                onClose();
+                onSelect(code);
+              }}
+            />
+          ))}
+        </Fragment>
+      ))}
+    </Sheet>
   );
 }
