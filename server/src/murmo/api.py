@@ -66,8 +66,7 @@ def create_api(**options: Any) -> FastAPI:
         max_body_size=MAX_JSON_BODY_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "An error"}},
         generate_unique_id_function=lambda route: route.name,
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
         **options,
     )
     add_error_handlers(api)
