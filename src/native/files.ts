@@ -8,7 +8,7 @@ import {
   type FileService,
 } from '@/shared/services/files';
 
-function getDirectory(accountId: string, directoryName: DirectoryName): Directory {
+export function getDirectory(accountId: string, directoryName: DirectoryName): Directory {
   const root = directoryName === 'cache' ? Paths.cache : Paths.document;
   return new Directory(root, 'accounts', accountId, directoryName);
 }

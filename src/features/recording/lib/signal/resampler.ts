@@ -26,8 +26,8 @@ export function createResampler(step: number): SignalProcessor {
   const tapCount = 2 * radius;
   const kernels = createKernels(radius, CUTOFF / decimation);
 
-  // The leading zeros centre the first kernel on the first input sample.
-  let pending: Float32Array = new Float32Array(radius - 1);
+  // The leading zeros delay the signal by under 1 ms, so that the output keeps pace with the input.
+  let pending: Float32Array = new Float32Array(tapCount - 1);
   let discardedCount = 0;
   let outputCount = 0;
 
@@ -54,5 +54,5 @@ export function createResampler(step: number): SignalProcessor {
     return output.subarray(0, length);
   }
 
-  return { process, flush: () => process(new Float32Array(radius)) };
+  return { process, flush: () => new Float32Array() };
 }

@@ -1,12 +1,7 @@
 import parameters from '@/generated/voice-filters.json';
 
 import { createResampler } from './resampler';
-import {
-  concatenateSamples,
-  createSampleProcessor,
-  SAMPLE_RATE,
-  type SignalProcessor,
-} from './signal-processor';
+import { createSampleProcessor, SAMPLE_RATE, type SignalProcessor } from './signal-processor';
 import { createTimeStretcher } from './time-stretcher';
 
 export const VOICE_FILTERS = ['none', 'robot', 'chipmunk', 'deep', 'echo', 'radio'] as const;
@@ -83,10 +78,7 @@ function createPitchShifter({ semitones }: { semitones: number }): SignalProcess
       bufferedCount += input.length - output.length;
       return output;
     },
-    flush() {
-      const tail = concatenateSamples([resampler.process(stretcher.flush()), resampler.flush()]);
-      return tail.subarray(0, bufferedCount);
-    },
+    flush: () => resampler.process(stretcher.flush()).subarray(0, bufferedCount),
   };
 }
 
