@@ -40,7 +40,8 @@ def run_server(
             settings = DevelopmentSettings(database_url=get_development_database_url())
             create_missing_database(settings.database_url)
             upgrade_database(settings.database_url)
-        uvicorn.run(create_development_app(settings), host=host, port=port, access_log=False)
+        app = create_development_app(settings, with_demo_data=demo_data)
+        uvicorn.run(app, host=host, port=port, access_log=False)
 
 
 if __name__ == "__main__":

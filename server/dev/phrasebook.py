@@ -1,5 +1,8 @@
 """A stand-in for the Spanish translation models, which the test weights lack."""
 
+from pathlib import Path
+
+from murmo.engines.models.store import ModelStore
 from murmo.engines.process_inference import ProcessInference
 from murmo.search.indexing import split_terms
 
@@ -36,6 +39,9 @@ PHRASEBOOK = {
 
 class PhrasebookInference(ProcessInference):
     """The real engines, plus a few fixed Spanish phrases while no Spanish model is installed."""
+
+    def use_model_directory(self, model_directory: Path) -> None:
+        self._store = ModelStore(model_directory)
 
     def can_translate(self, source_language: str, target_language: str) -> bool:
         pair = (source_language, target_language)

@@ -27,21 +27,16 @@ def create_event_map(name: str, types_by_event: Mapping[str, Any]) -> type[BaseM
 def create_extra_schemas() -> dict[str, Any]:
     """Describe the socket events, and the one request body that no route signature names."""
     handlers = features.SOCKET_HANDLERS
-    request_models = [
-        SendVoiceRequest,
-        create_event_map("ClientEvents", {item.name: item.request_type for item in handlers}),
-    ]
-    response_models = [
-        create_event_map(
-            "ClientAcknowledgements", {item.name: item.response_type for item in handlers}
-        ),
-        create_event_map(
-            "ServerEvents", {event.name: event.payload_type for event in features.SERVER_EVENTS}
-        ),
-    ]
+    requests = {handler.name: handler.request_type for handler in handlers}
+    acknowledgements = {handler.name: handler.response_type for handler in handlers}
+    payloads = {event.name: event.payload_type for event in features.SERVER_EVENTS}
     _, document = models_json_schema(
-        [(model, "validation") for model in request_models]
-        + [(model, "serialization") for model in response_models],
+        [
+            (SendVoiceRequest, "validation"),
+            (create_event_map("ClientEvents", requests), "validation"),
+            (create_event_map("ClientAcknowledgements", acknowledgements), "serialization"),
+            (create_event_map("ServerEvents", payloads), "serialization"),
+        ],
         ref_template=SCHEMA_REFERENCE_TEMPLATE,
     )
     return dict(document["$defs"])
