@@ -45,6 +45,7 @@ _PATTERNS = [
     (kind, re.compile(pattern, re.IGNORECASE))
     for kind, pattern in (
         (DetailKind.MONEY, r"[$€£¥₹]\s?(\d[\d,.]*\d|\d)"),
+        (DetailKind.MONEY, r"\b(\d+(?:\.\d)?k|\d{1,3},\d00)\b"),
         (
             DetailKind.MONEY,
             rf"\b({_NUMBER})\s?(?:[$€£]|(?:euros?|dollars?|bucks|quid|pounds|reais|eur|usd|each"
@@ -63,7 +64,7 @@ _PATTERNS = [
         (DetailKind.PLACE, rf"\b({_VENUE} (?:[a-z]?\d+[a-z]?|{_HOUR}|(?-i:[A-H])))\b"),
         (
             DetailKind.TIME,
-            rf"\b(?:at|by|until|till|from|before|around|make (?:it|that)|(?:moved|pushed) to)"
+            rf"\b(?:at|by|until|till|from|before|around|make (?:it|that)|(?:moved|pushed) to|it's|is)"
             rf" ({_HOUR})\b(?![,.]\d| {_UNIT})",
         ),
         (
@@ -97,7 +98,8 @@ wants was wasn way week well were what when where which while who whole why will
 works would wow yeah yep yes yet you your yours
 """
 _STOP_WORD_SET = frozenset(_STOP_WORDS.split())
-_WORD = re.compile(r"[^\W\d_]{3,}")
+# Chinese and Japanese have no spaces, so two characters count as a word.
+_WORD = re.compile(r"[\u3040-\u9fff]{2}|[^\W\d_]{3,}")
 _SUFFIX = re.compile(r"(?<=\w{3})(?:ings?|ed|es|(?<!s)s|e)$")
 
 

@@ -7,7 +7,7 @@ from murmo.engines.summarization.statements import parse_statement
 
 MAX_EXCERPT_CHARACTERS = 220
 # An excerpt takes in a neighbouring passage only if that one says something too.
-_MIN_NEIGHBOUR_IMPORTANCE = 1.5
+_MIN_NEIGHBOUR_IMPORTANCE = 2.0
 
 _SENTENCE_BOUNDARY = re.compile(
     r"(?<=[.!?…])(?<!\b[ap]\.m\.)(?<!\b(?:Dr|Mr|Ms|St)\.)(?<!\bMrs\.)\s+|(?<=[。！？])|\s*\n\s*"

@@ -1,6 +1,6 @@
 """Detection of plans that a later message changed, cancelled or ruled out."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from murmo.engines.summarization.cues import Cue
 from murmo.engines.summarization.details import DetailKind
@@ -11,6 +11,7 @@ _REVISING_CUES = frozenset({Cue.CHANGE, Cue.CANCELLATION, Cue.OBSTACLE})
 _TENTATIVE_CUES = frozenset({Cue.PROPOSAL, Cue.QUESTION})
 # A correction that names no topic ("make that 8") refers to a message at most this far back.
 _MAX_IMPLICIT_DISTANCE = 10
+_IMPLIED_PLAN_EVIDENCE = 1.75
 _MIN_PLAN_IMPORTANCE = 1.0
 _MIN_EVIDENCE = 3.0
 # One message may revise several, such as a plan and its echo, if their evidence is this close.
@@ -28,10 +29,12 @@ def find_revisions(
             continue
         evidence = {
             index: _weigh_content(statements[index], later)
-            + _weigh_context(candidates, statements, index, later_index)
+            + _weigh_context(candidates, index, later_index)
             for index in plan_indexes
             if _can_revise(statements[index], later)
         }
+        if (index := _find_implied_plan(statements, evidence, later_index)) is not None:
+            evidence[index] += _IMPLIED_PLAN_EVIDENCE
         threshold = max(_MIN_EVIDENCE, max(evidence.values(), default=0) - _EVIDENCE_TOLERANCE)
         for index, weight in evidence.items():
             if weight >= threshold:
@@ -42,7 +45,7 @@ def find_revisions(
 
 def _can_revise(earlier: Statement, later: Statement) -> bool:
     if later.cues & _REVISING_CUES:
-        return Cue.QUESTION not in later.cues
+        return Cue.QUESTION not in later.cues or later.cues >= {Cue.REQUEST, Cue.OBSTACLE}
     return not later.cues & _TENTATIVE_CUES and bool(_find_conflicts(earlier, later))
 
 
@@ -61,29 +64,40 @@ def _weigh_content(earlier: Statement, later: Statement) -> float:
     """Weigh the evidence that both statements give different versions of one plan."""
     conflicts = _find_conflicts(earlier, later)
     shared_word_count = len(earlier.topic_words & later.topic_words)
-    repeats_detail = any(
-        values & earlier.details.get(kind, frozenset()) for kind, values in later.details.items()
-    )
+    repeated_kinds = {
+        kind for kind, values in later.details.items() if values & earlier.details.get(kind, set())
+    }
+    # "Thursday, not Tuesday" gives the old value next to the new one.
+    contrasts_values = not repeated_kinds.isdisjoint(conflicts)
     return (
         1.25 * min(shared_word_count, 2)
         + 0.75 * min(len(conflicts), 2)
-        + 0.5 * (DetailKind.MONEY in conflicts)
-        + 0.75 * repeats_detail
+        + 0.75 * (DetailKind.MONEY in conflicts)
+        + 0.75 * bool(repeated_kinds)
+        + 0.5 * contrasts_values
         + 1.0 * bool(later.cues & _REVISING_CUES)
+        + 0.75 * (Cue.CANCELLATION in later.cues and shared_word_count > 0)
         + 0.5 * bool(earlier.cues & _TENTATIVE_CUES)
         - 1.0 * (Cue.NEWS in earlier.cues)
     )
 
 
-def _weigh_context(
-    candidates: Sequence[Candidate], statements: Sequence[Statement], index: int, later_index: int
-) -> float:
+def _weigh_context(candidates: Sequence[Candidate], index: int, later_index: int) -> float:
     earlier, later = candidates[index], candidates[later_index]
-    if later.parent_index == index:
-        return 2.0
-    is_implicit_correction = (
-        Cue.CHANGE in statements[later_index].cues
-        and len(statements[later_index].topic_words) <= 1
-        and later_index - index <= _MAX_IMPLICIT_DISTANCE
+    return 2.0 if later.parent_index == index else 0.5 * (earlier.sender == later.sender)
+
+
+def _find_implied_plan(
+    statements: Sequence[Statement], plan_indexes: Iterable[int], later_index: int
+) -> int | None:
+    """Return the latest plan that a correction without a topic conflicts with."""
+    later = statements[later_index]
+    if Cue.CHANGE not in later.cues or len(later.topic_words) > 1:
+        return None
+    conflicting_indexes = (
+        index
+        for index in plan_indexes
+        if later_index - index <= _MAX_IMPLICIT_DISTANCE
+        and _find_conflicts(statements[index], later)
     )
-    return 0.5 * (earlier.sender == later.sender) + 1.25 * is_implicit_correction
+    return max(conflicting_indexes, default=None)

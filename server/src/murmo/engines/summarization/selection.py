@@ -15,9 +15,11 @@ MAX_BULLET_COUNT = 6
 
 # Messages under this score only fill a summary up to MIN_BULLET_COUNT.
 _MIN_SCORE = 1.2
-_VIEWER_MENTION_BONUS = 1.5
-_VIEWER_REQUEST_BONUS = 1.5
+_VIEWER_MENTION_BONUS = 1.0
+_VIEWER_REQUEST_BONUS = 2.2
 _REVISION_BONUS = 1.0
+_REACTION_BONUS = 0.8
+_REACTION_DISTANCE = 3
 _OWN_MESSAGE_PENALTY = 1.0
 _DUPLICATE_OVERLAP = 0.75
 # How much of its score a message loses by fully overlapping one that is already selected.
@@ -60,24 +62,46 @@ def _score_entries(candidates: Sequence[Candidate], viewer: str) -> list[_Entry]
     statements = [parse_statement(extract_excerpt(candidate.text)) for candidate in candidates]
     revisions = find_revisions(candidates, statements)
     revising_indexes = set(revisions.values())
+    noticed_indexes = _find_noticed_indexes(candidates, statements)
     entries = []
     for index, (candidate, statement) in enumerate(zip(candidates, statements, strict=True)):
         if index in revisions or not statement.text:
             continue
         score = statement.importance + _REVISION_BONUS * (index in revising_indexes)
+        score += _REACTION_BONUS * (index in noticed_indexes)
         if candidate.sender == viewer:
             score -= _OWN_MESSAGE_PENALTY
-        elif _mentions_name(statement.text, viewer):
-            is_request = bool(statement.cues & {Cue.REQUEST, Cue.QUESTION, Cue.OBLIGATION})
-            score += _VIEWER_MENTION_BONUS + _VIEWER_REQUEST_BONUS * is_request
+        else:
+            parent = None if candidate.parent_index is None else candidates[candidate.parent_index]
+            is_reply_to_viewer = parent is not None and parent.sender == viewer
+            score += _score_relevance(statement, viewer, is_reply_to_viewer=is_reply_to_viewer)
         terms = statement.topic_words.union(*statement.details.values())
         entries.append(_Entry(index, statement, score, terms or frozenset({statement.text})))
     return entries
 
 
-def _mentions_name(text: str, name: str) -> bool:
-    first_name = name.partition(" ")[0]
-    return bool(re.search(rf"(?<!\w){re.escape(first_name)}(?![^\W_])", text, re.IGNORECASE))
+def _find_noticed_indexes(candidates: Sequence[Candidate], statements: list[Statement]) -> set[int]:
+    """Return the messages that drew a reaction such as "congratulations" or "good to know"."""
+    noticed_indexes = set()
+    for index, candidate in enumerate(candidates):
+        if Cue.REACTION not in statements[index].cues:
+            continue
+        nearby = range(max(index - _REACTION_DISTANCE, 0), index)
+        targets = nearby if candidate.parent_index is None else [candidate.parent_index]
+        if others := [i for i in targets if candidates[i].sender != candidate.sender]:
+            noticed_indexes.add(max(others, key=lambda i: statements[i].importance))
+    return noticed_indexes
+
+
+def _score_relevance(statement: Statement, viewer: str, *, is_reply_to_viewer: bool) -> float:
+    """Return the bonus of a message that names or answers `viewer`, higher for a request."""
+    first_name = re.escape(viewer.strip().partition(" ")[0])
+    # The name may begin a handle, as in "@lena_p".
+    is_named = re.search(rf"(?<!\w){first_name}(?![^\W_])", statement.text, re.IGNORECASE)
+    if not (first_name and is_named) and not is_reply_to_viewer:
+        return 0.0
+    is_request = not statement.cues.isdisjoint({Cue.REQUEST, Cue.QUESTION, Cue.OBLIGATION})
+    return _VIEWER_MENTION_BONUS + _VIEWER_REQUEST_BONUS * is_request
 
 
 def _rank_entries(entries: list[_Entry]) -> list[_Entry]:

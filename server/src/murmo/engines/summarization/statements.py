@@ -13,7 +13,7 @@ from murmo.engines.summarization.details import (
 
 _CUE_WEIGHTS = {
     Cue.DECISION: 1.4,
-    Cue.CHANGE: 1.4,
+    Cue.CHANGE: 1.2,
     Cue.CANCELLATION: 1.4,
     Cue.OBSTACLE: 0.5,
     Cue.OBLIGATION: 1.0,
@@ -23,6 +23,10 @@ _CUE_WEIGHTS = {
     Cue.PAYMENT: 0.6,
     Cue.ANNOUNCEMENT: 1.3,
     Cue.NEWS: 1.8,
+    Cue.GROUP: 0.4,
+    Cue.FUTURE: 0.4,
+    Cue.CONSEQUENCE: 0.5,
+    Cue.ANECDOTE: -1.0,
     Cue.PROPOSAL: -0.8,
     Cue.QUESTION: -1.0,
     Cue.SMALL_TALK: -1.0,
