@@ -1,29 +1,17 @@
 """Speech fixtures, synthesized with flite at test time."""
 
 import io
-import subprocess
-import tempfile
 import wave
-from functools import cache
-from pathlib import Path
 
 import numpy as np
 
+from dev.speech import synthesize_speech
 from murmo.engines.audio import SAMPLE_RATE, decode_audio
 
 
-@cache
-def synthesize_speech(text, voice="rms"):
-    """Return `text` spoken in English, as the bytes of a 16 kHz mono WAV file."""
-    with tempfile.TemporaryDirectory() as directory:
-        path = Path(directory) / "speech.wav"
-        subprocess.run(["flite", "-voice", voice, "-t", text, "-o", path], check=True)
-        return path.read_bytes()
-
-
-def synthesize_samples(text, voice="rms"):
+def synthesize_samples(text):
     """Return `text` spoken in English, as float samples."""
-    return decode_audio(io.BytesIO(synthesize_speech(text, voice)), max_seconds=600)
+    return decode_audio(io.BytesIO(synthesize_speech(text)), max_seconds=600)
 
 
 def create_silence(seconds):

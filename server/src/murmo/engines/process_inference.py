@@ -12,7 +12,7 @@ from murmo.engines.language_detection import detect_language, load_identifier
 from murmo.engines.languages import ENGLISH
 from murmo.engines.models.store import ModelStore
 from murmo.engines.transcription.transcriber import ParallelTranscriber
-from murmo.engines.translation.engine import load_models, translate_along_route
+from murmo.engines.translation.engine import TranslationStep, load_models, translate_along_route
 from murmo.engines.voice_filters import VoiceFilter
 from murmo.engines.worker_pool import WorkerPool
 
@@ -73,4 +73,11 @@ class ProcessInference(Inference):
         route = self._store.find_translation_route(source_language, target_language)
         if route is None:
             return None
-        return await self._translation_pool.run(translate_along_route, text, route)
+        models = self._store.get_translation_models()
+        steps = [
+            TranslationStep(
+                model, models.get((model.manifest.target_language, model.manifest.source_language))
+            )
+            for model in route
+        ]
+        return await self._translation_pool.run(translate_along_route, text, steps)

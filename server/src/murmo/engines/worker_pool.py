@@ -8,7 +8,7 @@ import threading
 from collections.abc import Callable
 from concurrent.futures.process import BrokenProcessPool
 from multiprocessing.process import BaseProcess
-from typing import ParamSpec, TypeVar
+from typing import Any, ParamSpec, TypeVar
 
 from pebble import ProcessExpired, ProcessPool
 
@@ -32,7 +32,7 @@ class WorkerPool:
         self._capacity = asyncio.Semaphore(process_count)
         self._workers: set[ProcessPool] = set()
         self._idle_workers: list[ProcessPool] = []
-        self._calls: set[asyncio.Future[object]] = set()
+        self._calls: set[asyncio.Future[Any]] = set()
         self._is_stopped = False
 
     async def run(self, function: Callable[P, T], /, *args: P.args, **kwargs: P.kwargs) -> T:
@@ -90,7 +90,7 @@ class WorkerPool:
     async def _stop_worker(self, worker: ProcessPool) -> None:
         if worker in self._workers:
             self._workers.remove(worker)
-            worker.stop()
+            worker.stop()  # type: ignore[no-untyped-call]
             await asyncio.to_thread(worker.join)
 
 

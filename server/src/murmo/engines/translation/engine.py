@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from functools import lru_cache
+from typing import NamedTuple
 
 import regex
 from fxtranslate import Translator
@@ -15,6 +16,7 @@ from murmo.engines.translation.protected_spans import (
     build_span_pattern,
     mask_spans,
 )
+from murmo.engines.translation.round_trip import translate_with_round_trip
 from murmo.engines.translation.segmentation import (
     split_at_matches,
     split_long_sentence,
@@ -23,26 +25,45 @@ from murmo.engines.translation.segmentation import (
 from murmo.engines.translation.stock_phrases import find_stock_translation
 from murmo.engines.translation.vocabulary import Vocabulary
 
-MAX_LOADED_MODELS = 10
-
-_MAX_PHRASE_WORD_COUNT = 3
+_MAX_LOADED_MODELS = 10
 
 
-class MessageTranslator:
-    """Applies one model to chat text, keeping its layout and protected spans."""
+class TranslationStep(NamedTuple):
+    """A model, with the model for the opposite direction if that is installed."""
 
+    model: TranslationModel
+    reverse_model: TranslationModel | None
+
+
+class LoadedModel:
     def __init__(self, model: TranslationModel) -> None:
         manifest = model.manifest
         source_vocabulary = (model.directory / manifest.source_vocabulary_file).read_bytes()
+        self.vocabulary = Vocabulary(source_vocabulary)
         self._translator = Translator(
             (model.directory / manifest.model_file).read_bytes(),
             source_vocabulary,
             (model.directory / manifest.target_vocabulary_file).read_bytes(),
         )
-        self._vocabulary = Vocabulary(source_vocabulary)
-        self._source_language = manifest.source_language
-        self._target_language = manifest.target_language
-        self._word_separator = get_word_separator(manifest.target_language)
+
+    def translate(self, source: str) -> str:
+        return remove_added_glosses(source, self._translator.translate(source)).strip()
+
+
+@lru_cache(maxsize=_MAX_LOADED_MODELS)
+def _load_model(model: TranslationModel) -> LoadedModel:
+    return LoadedModel(model)
+
+
+class MessageTranslator:
+    """Applies one model to chat text, keeping its layout and protected spans."""
+
+    def __init__(self, step: TranslationStep) -> None:
+        self._model = _load_model(step.model)
+        self._reverse_model = _load_model(step.reverse_model) if step.reverse_model else None
+        self._source_language = step.model.manifest.source_language
+        self._target_language = step.model.manifest.target_language
+        self._word_separator = get_word_separator(self._target_language)
 
     def translate_message(self, text: str) -> str | None:
         """Return the translation, or None if that of any sentence fails the checks."""
@@ -64,7 +85,7 @@ class MessageTranslator:
     def _translate_sentence(self, sentence: str) -> str | None:
         if not any(character.isalpha() for character in sentence):
             return sentence
-        unknown_characters = self._vocabulary.find_unknown_characters(
+        unknown_characters = self._model.vocabulary.find_unknown_characters(
             normalize_characters(sentence)
         )
         span_pattern = build_span_pattern(unknown_characters)
@@ -82,7 +103,7 @@ class MessageTranslator:
         if not any(character.isalpha() for character in PLACEHOLDER_PATTERN.sub("", masked.text)):
             return sentence
         source = normalize_sentence(
-            normalize_characters(masked.text), self._source_language, self._vocabulary
+            normalize_characters(masked.text), self._source_language, self._model.vocabulary
         )
         translations: list[str] = []
         for part in split_long_sentence(source):
@@ -93,44 +114,30 @@ class MessageTranslator:
         return masked.restore_spans(self._word_separator.join(translations))
 
     def _translate_part(self, source: str) -> str:
-        """Translate `source`, guarding against a short phrase growing into a memorized sentence.
-
-        The final mark decides whether that happens: "Hello" gives "Olá, óplicech", and "Hello!"
-        gives "Olá!".
-        """
-        if stock := find_stock_translation(source, self._source_language, self._target_language):
-            return stock
-        translation = self._run_model(source)
-        word_count = len(source.split())
-        if word_count > _MAX_PHRASE_WORD_COUNT or len(translation.split()) < 2 * word_count:
-            return translation
-        phrase = source.rstrip(".!")
-        if not phrase[-1:].isalpha() or not phrase[0].isupper():
-            return translation
-        candidates = [translation]
-        for variant in (phrase, f"{phrase}.", f"{phrase}!", phrase.lower()):
-            if variant != source and (text := self._run_model(variant).strip(".!¡")):
-                candidates.append(text[0].upper() + text[1:] + source.removeprefix(phrase))
-        return min(candidates, key=lambda candidate: len(candidate.split()))
-
-    def _run_model(self, source: str) -> str:
-        return remove_added_glosses(source, self._translator.translate(source)).strip()
-
-
-@lru_cache(maxsize=MAX_LOADED_MODELS)
-def load_translator(model: TranslationModel) -> MessageTranslator:
-    return MessageTranslator(model)
+        languages = (self._source_language, self._target_language)
+        if stock_translation := find_stock_translation(source, *languages):
+            return stock_translation
+        # A stock reply with a form of address: "Thank you, Maria."
+        reply, _, address = source.rpartition(", ")
+        reply_translation = find_stock_translation(reply, *languages)
+        if reply_translation and len(address.split()) == 1:
+            return f"{reply_translation}, {self._translate_part(address)}"
+        if self._reverse_model is None:
+            return self._model.translate(source)
+        return translate_with_round_trip(
+            source, self._model.translate, self._reverse_model.translate
+        )
 
 
 def load_models(models: list[TranslationModel]) -> None:
     for model in models:
-        load_translator(model)
+        _load_model(model)
 
 
-def translate_along_route(text: str, route: list[TranslationModel]) -> str | None:
-    """Pass `text` through each model of `route` in turn."""
-    for model in route:
-        translation = load_translator(model).translate_message(text)
+def translate_along_route(text: str, steps: list[TranslationStep]) -> str | None:
+    """Pass `text` through each of `steps` in turn."""
+    for step in steps:
+        translation = MessageTranslator(step).translate_message(text)
         if translation is None:
             return None
         text = translation

@@ -12,12 +12,13 @@ _AUXILIARY = (
     r"|am|can|can't|will|won't|shall|may)"
 )
 _QUESTION_WORD = r"(?:what|where|when|why|who|whom|whose|which|how)"
+_LEAD_IN = rf"(?:(?:{_INTERJECTION}|and|but|or|so|now|X\d+),? )*(?:\w+, |if [^,]+, )?"
 
 _ENGLISH_QUESTIONS = (
     r"(?:is|are|was|were|does|did|has|could|would|should)(?:n't)? ",
     rf"(?:am|can|can't|will|won't|shall|may|must) (?:{_SUBJECT}\b|(?-i:\p{{Lu}}))",
     # "Do it" and "have the cake" are commands.
-    r"(?:do|don't|have|haven't|had) (?:i|you|we|they)\b",
+    r"(?:do|don't|have|haven't|had) (?:i|you|we|they|people)\b",
     rf"(?:(?:at|in|to|for|with|from|since) )?{_QUESTION_WORD}"
     rf"(?:'(?:s|re|d|ll)\b|$| about\b| if\b| not\b|(?: (?!{_PRONOUN}\b|an?\b)[\w']+){{0,3}} "
     rf"{_AUXILIARY}\b)",
@@ -30,7 +31,7 @@ _ENGLISH_QUESTIONS = (
     r"any(?:one|body) (?:want|know|have|seen|up for|free|else)|any (?:news|ideas?|plans|chance)\b",
 )
 _QUESTION_STARTS = {
-    "en": rf"(?:(?:{_INTERJECTION}|and|but|or|so|now|X\d+),? )*(?:\w+, )?(?:{'|'.join(_ENGLISH_QUESTIONS)})",
+    "en": rf"{_LEAD_IN}(?:{'|'.join(_ENGLISH_QUESTIONS)})",
     "de": r"(?:wer|was|wann|wo|wohin|woher|warum|wieso|wie|welche[rsnm]?|\w+st du|\w+t ihr)\b",
     "es": r"¿|(?:dónde|adónde|cuándo|cómo|quién|cuál|cuánt[oa]s?|por qué|a qué)\b",
     "fr": r"(?:où|pourquoi|comment|combien|(?:qu')?est-ce|\w+-(?:tu|t-il|t-elle))\b",
@@ -45,6 +46,13 @@ _MISSING_COMMA_PATTERNS = tuple(
     regex.compile(pattern, regex.IGNORECASE)
     for pattern in (
         rf"^{_INTERJECTION}(?= (?!there\b){_PRONOUN}\b| {_QUESTION_WORD}\b| {_AUXILIARY} )",
+        r"^(?:yes|yeah|well(?! done| said| played)|okay|come on|by the way|actually)(?= \w+ \w)",
+        # A form of address: "thanks Tom".
+        r"^(?:thanks|thank you)(?: so much| very much)?"
+        r"(?= (?!again|all|both|too|anyway|much)\w+$)",
+        # The end of an opening clause: "if it rains we stay home".
+        rf"^(?:if|when|whenever|although|unless|as soon as) {_SUBJECT}(?: [\w']+){{1,8}}?"
+        r"(?<!\b(?:that|think|know|said|say|what|and|if))(?= (?:i|we|he|she|they|please)\b)",
         # A tag question: "you like it, don't you".
         rf"(?<=\w+ \w+)(?<!\b{_QUESTION_WORD}\b.*)"
         r"(?= (?:\w+n't (?:you|it|he|she|we|they)|(?:is|was|does) (?:he|she)|are (?:you|we|they)"
