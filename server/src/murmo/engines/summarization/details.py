@@ -49,7 +49,7 @@ _PATTERNS = [
         (
             DetailKind.MONEY,
             rf"\b({_NUMBER})\s?(?:[$€£]|(?:euros?|dollars?|bucks|quid|pounds|reais|eur|usd|each"
-            r"|a head|per (?:person|head|night|month|family|child)|pp)\b)",
+            r"|from each|a head|per (?:person|head|night|month|family|child)|pp)\b)",
         ),
         (DetailKind.TIME, r"\b(\d{1,2}[:h][0-5]\d|\d{1,2}\.[0-5][05])(?:\s?[ap]\.?m\b)?"),
         (DetailKind.TIME, rf"\b({_HOUR})\s?(?:[ap]\.?m|o'clock|ish|sharp)\b"),
@@ -64,7 +64,7 @@ _PATTERNS = [
         (DetailKind.PLACE, rf"\b({_VENUE} (?:[a-z]?\d+[a-z]?|{_HOUR}|(?-i:[A-H])))\b"),
         (
             DetailKind.TIME,
-            rf"\b(?:at|by|until|till|from|before|around|make (?:it|that)|(?:moved|pushed) to|it's|is)"
+            rf"\b(?:at|by|until|till|from|before|around|make (?:it|that)|(?:moved|pushed) to|is)"
             rf" ({_HOUR})\b(?![,.]\d| {_UNIT})",
         ),
         (
@@ -84,18 +84,18 @@ _STOP_WORDS = """
 about actually after afternoon again ago all already also always and another any anybody anyone
 anything anyway are aren around back bad because been before being best better big bit both but
 came can cannot change changed come coming confirmed cool correction could couldn day days did
-didn does doesn doing don done down each else even evening ever every everybody everyone
+didn does doesn doing don done down each earlier else even evening ever every everybody everyone
 everything few final fine first folks for from fyi get gets getting going gonna good got great
-guys had haha has hasn have haven having heads hello her here hers hey him his hmm how instead
-into isn its just keep know last later let lets like little lol look looks lot love made make
-many may maybe mean meant might mine more morning most move moved much must need needs never new
-next nice night nobody nope not nothing now off okay omg once one only other our ours out over
-people perfect plan plans please pls pretty probably put quick quite rather really reminder right
-said same say says scratch see shall she should since some somebody someone something soon sorry
-sounds still such sure take tell than thank thanks that the their them then there these they
-thing things think this those though thought till time today told too until update very wait want
-wants was wasn way week well were what when where which while who whole why will with won work
-works would wow yeah yep yes yet you your yours
+guys had haha half has hasn have haven having heads hello her here hers hey him his hmm hour hours
+how instead into isn its just keep know last later let lets like little lol look looks lot love
+made make many may maybe mean meant might mine minutes more morning most move moved much must need
+needs never new next nice night nobody nope not nothing now off okay omg once one only other our
+ours out over people perfect plan plans please pls pretty probably put quick quite rather really
+reminder right said same say says scratch see shall she should since some somebody someone
+something soon sorry sounds still such sure take tell than thank thanks that the their them then
+there these they thing things think this those though thought till time today told too until
+update very wait want wants was wasn way week well were what when where which while who whole why
+will with won work works would wow yeah yep yes yet you your yours
 """
 _STOP_WORD_SET = frozenset(_STOP_WORDS.split())
 # Chinese and Japanese have no spaces, so two characters count as a word.

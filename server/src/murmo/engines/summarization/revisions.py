@@ -1,6 +1,7 @@
 """Detection of plans that a later message changed, cancelled or ruled out."""
 
 from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 
 from murmo.engines.summarization.cues import Cue
 from murmo.engines.summarization.details import DetailKind
@@ -13,16 +14,27 @@ _TENTATIVE_CUES = frozenset({Cue.PROPOSAL, Cue.QUESTION})
 _MAX_IMPLICIT_DISTANCE = 10
 _IMPLIED_PLAN_EVIDENCE = 1.75
 _MIN_PLAN_IMPORTANCE = 1.0
-_MIN_EVIDENCE = 3.0
+_POSSIBLE_EVIDENCE = 2.0
+_CERTAIN_EVIDENCE = 3.0
 # One message may revise several, such as a plan and its echo, if their evidence is this close.
 _EVIDENCE_TOLERANCE = 0.75
 
 
+@dataclass(frozen=True)
+class Revision:
+    later_index: int
+    evidence: float
+
+    @property
+    def is_certain(self) -> bool:
+        return self.evidence >= _CERTAIN_EVIDENCE
+
+
 def find_revisions(
     candidates: Sequence[Candidate], statements: Sequence[Statement]
-) -> dict[int, int]:
-    """Map the index of each superseded message to the index of the one that supersedes it."""
-    revisions: dict[int, int] = {}
+) -> dict[int, Revision]:
+    """Map the index of each message that may be superseded to its most evident revision."""
+    revisions: dict[int, Revision] = {}
     plan_indexes: list[int] = []
     for later_index, later in enumerate(statements):
         if later.importance < _MIN_PLAN_IMPORTANCE:
@@ -35,10 +47,12 @@ def find_revisions(
         }
         if (index := _find_implied_plan(statements, evidence, later_index)) is not None:
             evidence[index] += _IMPLIED_PLAN_EVIDENCE
-        threshold = max(_MIN_EVIDENCE, max(evidence.values(), default=0) - _EVIDENCE_TOLERANCE)
+        threshold = max(_POSSIBLE_EVIDENCE, max(evidence.values(), default=0) - _EVIDENCE_TOLERANCE)
         for index, weight in evidence.items():
-            if weight >= threshold:
-                revisions.setdefault(index, later_index)
+            if weight >= threshold and (
+                index not in revisions or weight > revisions[index].evidence
+            ):
+                revisions[index] = Revision(later_index, weight)
         plan_indexes.append(later_index)
     return revisions
 

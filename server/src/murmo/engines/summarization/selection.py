@@ -14,12 +14,13 @@ MIN_BULLET_COUNT = 3
 MAX_BULLET_COUNT = 6
 
 # Messages under this score only fill a summary up to MIN_BULLET_COUNT.
-_MIN_SCORE = 1.2
+_MIN_SCORE = 1.4
 _VIEWER_MENTION_BONUS = 1.0
 _VIEWER_REQUEST_BONUS = 2.2
 _REVISION_BONUS = 1.0
 _REACTION_BONUS = 0.8
 _REACTION_DISTANCE = 3
+_POSSIBLY_SUPERSEDED_PENALTY = 1.2
 _OWN_MESSAGE_PENALTY = 1.0
 _DUPLICATE_OVERLAP = 0.75
 # How much of its score a message loses by fully overlapping one that is already selected.
@@ -61,13 +62,15 @@ def select_bullets(
 def _score_entries(candidates: Sequence[Candidate], viewer: str) -> list[_Entry]:
     statements = [parse_statement(extract_excerpt(candidate.text)) for candidate in candidates]
     revisions = find_revisions(candidates, statements)
-    revising_indexes = set(revisions.values())
+    revising_indexes = {r.later_index for r in revisions.values() if r.is_certain}
     noticed_indexes = _find_noticed_indexes(candidates, statements)
     entries = []
     for index, (candidate, statement) in enumerate(zip(candidates, statements, strict=True)):
-        if index in revisions or not statement.text:
+        revision = revisions.get(index)
+        if not statement.text or (revision and revision.is_certain):
             continue
         score = statement.importance + _REVISION_BONUS * (index in revising_indexes)
+        score -= _POSSIBLY_SUPERSEDED_PENALTY * (revision is not None)
         score += _REACTION_BONUS * (index in noticed_indexes)
         if candidate.sender == viewer:
             score -= _OWN_MESSAGE_PENALTY
