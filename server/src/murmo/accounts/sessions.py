@@ -21,20 +21,22 @@ class Caller:
     session_id: UUID
 
 
+def get_token_key(context: Context) -> jwt.Key:
+    return jwt.Key.from_secret(context.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def create_session(transaction: Transaction, *, account_id: UUID) -> str:
     """Return the token of a new session."""
     session_id = uuid4()
     transaction.session.add(
         AccountSession(id=session_id, account_id=account_id, created_at=transaction.get_time())
     )
-    secret_key = transaction.context.settings.secret_key.get_secret_value()
-    return jwt.encode({"sid": str(session_id)}, secret_key, TOKEN_ALGORITHM)
+    return jwt.encode({"sid": str(session_id)}, get_token_key(transaction.context), TOKEN_ALGORITHM)
 
 
 async def authenticate_token(context: Context, token: str) -> Caller:
-    secret_key = context.settings.secret_key.get_secret_value()
     try:
-        session_id = UUID(jwt.decode(token, secret_key, [TOKEN_ALGORITHM])["sid"])
+        session_id = UUID(jwt.decode(token, get_token_key(context), [TOKEN_ALGORITHM])["sid"])
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError("The token is invalid.") from error
     async with context.engine.connect() as connection:

@@ -77,10 +77,12 @@ async def verify_code(context: Context, request: SignInRequest) -> str:
             .values(attempt_count=SignInCode.attempt_count + 1)
             .returning(SignInCode.code_hash)
         )
+    if code_hash is None:
+        raise create_invalid_code_error()
     signed_code = sign_text(context, request.code)
-    if code_hash and await asyncio.to_thread(code_hasher.verify, signed_code, code_hash):
-        return code_hash
-    raise create_invalid_code_error()
+    if not await asyncio.to_thread(code_hasher.verify, signed_code, code_hash):
+        raise create_invalid_code_error()
+    return code_hash
 
 
 async def get_or_create_account(transaction: Transaction, email: str) -> Account:

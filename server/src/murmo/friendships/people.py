@@ -1,10 +1,20 @@
 """Users as one viewer sees them: with their relation, in a fixed number of queries."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Select,
+    Uuid,
+    and_,
+    bindparam,
+    or_,
+    select,
+    union_all,
+)
 from sqlalchemy.orm import aliased
 
 from murmo.conversations.models import Conversation, ConversationKind, Membership
@@ -18,19 +28,22 @@ from murmo.moderation.queries import has_blocked
 from murmo.profiles.models import Profile
 from murmo.profiles.schemas import UserResponse
 
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+NOW = bindparam("now", type_=DateTime(timezone=True))
 
-def is_visible_with(viewer_id: UUID, now: datetime) -> ColumnElement[bool]:
+
+def is_visible_friendship() -> ColumnElement[bool]:
     """The join condition between a profile and the one friendship that the viewer sees."""
     is_open = Friendship.status.in_([FriendshipStatus.PENDING, FriendshipStatus.ACCEPTED])
     is_recently_declined = and_(
-        Friendship.status == FriendshipStatus.DECLINED, Friendship.declined_until > now
+        Friendship.status == FriendshipStatus.DECLINED, Friendship.declined_until > NOW
     )
-    is_sent = and_(Friendship.from_id == viewer_id, Friendship.to_id == Profile.id)
-    is_received = and_(Friendship.to_id == viewer_id, Friendship.from_id == Profile.id)
+    is_sent = and_(Friendship.from_id == VIEWER_ID, Friendship.to_id == Profile.id)
+    is_received = and_(Friendship.to_id == VIEWER_ID, Friendship.from_id == Profile.id)
     return or_(and_(is_sent, or_(is_open, is_recently_declined)), and_(is_received, is_open))
 
 
-def select_direct_conversation_id(viewer_id: UUID) -> Select[UUID]:
+def select_direct_conversation_id() -> Select[UUID]:
     """The viewer's direct conversation with the profile of the enclosing query."""
     viewer_membership = aliased(Membership)
     return (
@@ -38,10 +51,21 @@ def select_direct_conversation_id(viewer_id: UUID) -> Select[UUID]:
         .join(Membership, Membership.conversation_id == Conversation.id)
         .join(viewer_membership, viewer_membership.conversation_id == Conversation.id)
         .where(Conversation.kind == ConversationKind.DIRECT)
-        .where(Membership.user_id == Profile.id, viewer_membership.user_id == viewer_id)
-        .where(Profile.id != viewer_id)
+        .where(Membership.user_id == Profile.id, viewer_membership.user_id == VIEWER_ID)
+        .where(Profile.id != VIEWER_ID)
         .correlate(Profile)
     )
+
+
+@cache
+def select_people() -> Select[Profile, Friendship, UUID, bool]:
+    """Takes the parameters `viewer_id` and `now`, so that it is built only once."""
+    return select(
+        Profile,
+        Friendship,
+        select_direct_conversation_id().scalar_subquery(),
+        has_blocked(VIEWER_ID, Profile.id),
+    ).outerjoin(Friendship, is_visible_friendship())
 
 
 def get_relation(friendship: Friendship | None, *, user_id: UUID, viewer_id: UUID) -> Relation:
@@ -58,14 +82,7 @@ async def find_people(
     transaction: Transaction, condition: ColumnElement[bool], *, viewer_id: UUID
 ) -> list[tuple[PersonResponse, Friendship | None]]:
     rows = await transaction.session.execute(
-        select(
-            Profile,
-            Friendship,
-            select_direct_conversation_id(viewer_id).scalar_subquery(),
-            has_blocked(viewer_id, Profile.id),
-        )
-        .outerjoin(Friendship, is_visible_with(viewer_id, transaction.get_time()))
-        .where(condition)
+        select_people().where(condition), {"viewer_id": viewer_id, "now": transaction.get_time()}
     )
     return [
         (
