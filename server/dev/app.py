@@ -31,7 +31,7 @@ def create_development_app(settings: Settings, *, with_demo_data: bool = False) 
     @asynccontextmanager
     async def prepare_data(_app: FastAPI) -> AsyncIterator[None]:
         if with_demo_data:
-            await seed_demo_data(context)
+            await seed_demo_data(context, clock)
             print_test_logins()
         with ExitStack() as stack:
             # A directory that the developer chose is theirs to fill.

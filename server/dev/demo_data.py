@@ -4,19 +4,26 @@ import asyncio
 import io
 import itertools
 import shutil
+from collections.abc import Sequence
+from datetime import time, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from dev import demo_content
+from dev import demo_content, demo_history
+from dev.clock import AdjustableClock
 from dev.demo_content import DemoConversation, DemoLine, DemoPerson
 from dev.speech import synthesize_speech
 from murmo.accounts.models import Account
 from murmo.accounts.sign_in import get_or_create_account
 from murmo.conversations.direct import open_direct_conversation
 from murmo.conversations.groups import create_group
-from murmo.conversations.schemas import CreateGroupRequest
+from murmo.conversations.member_state import mark_read
+from murmo.conversations.models import Conversation
+from murmo.conversations.schemas import CreateGroupRequest, ReadRequest
 from murmo.core.context import Context, Transaction
+from murmo.editions.tasks import build_due_editions
+from murmo.editions.weeks import DAYS_PER_WEEK, Week
 from murmo.friendships.service import accept_request, send_request
 from murmo.messages.schemas import SendTextRequest, SendVoiceRequest
 from murmo.messages.sending import send_text, send_voice
@@ -24,6 +31,8 @@ from murmo.profiles.schemas import ProfileRequest
 from murmo.profiles.service import save_profile
 
 UserIds = dict[DemoPerson, UUID]
+
+NOON = time(12)
 
 
 async def create_people(transaction: Transaction) -> UserIds:
@@ -68,16 +77,20 @@ async def send_line(
 
 async def create_conversation(
     context: Context, conversation: DemoConversation, user_ids: UserIds
-) -> None:
+) -> UUID:
     first_id, *other_ids = [user_ids[person] for person in conversation.members]
     async with context.begin() as transaction:
         if conversation.name is None:
-            conversation_id = await open_direct_conversation(transaction, first_id, other_ids[0])
-        else:
-            request = CreateGroupRequest(name=conversation.name, member_ids=other_ids)
-            conversation_id = await create_group(transaction, request, owner_id=first_id)
+            return await open_direct_conversation(transaction, first_id, other_ids[0])
+        request = CreateGroupRequest(name=conversation.name, member_ids=other_ids)
+        return await create_group(transaction, request, owner_id=first_id)
+
+
+async def send_lines(
+    context: Context, conversation_id: UUID, lines: Sequence[DemoLine], user_ids: UserIds
+) -> None:
     previous_id = None
-    for line in conversation.lines:
+    for line in lines:
         previous_id = await send_line(
             context,
             line,
@@ -87,14 +100,35 @@ async def create_conversation(
         )
 
 
-async def seed_demo_data(context: Context) -> None:
+async def send_past_weeks(context: Context, clock: AdjustableClock, user_ids: UserIds) -> None:
+    """Start at the clock's time, and move it forward a day at a time."""
+    group_id = await create_conversation(context, demo_history.GROUP, user_ids)
+    for week_index in range(len(demo_history.WEEKS)):
+        for day_index in range(DAYS_PER_WEEK):
+            lines = demo_history.create_day_lines(week_index, day_index)
+            await send_lines(context, group_id, lines, user_ids)
+            clock.advance(timedelta(days=1))
+    async with context.begin() as transaction:
+        group = await transaction.session.get_one(Conversation, group_id)
+        request = ReadRequest(conversation_id=group_id, sequence=group.last_sequence)
+        for person in demo_history.GROUP.members:
+            await mark_read(transaction, request, user_id=user_ids[person])
+
+
+async def seed_demo_data(context: Context, clock: AdjustableClock) -> None:
     """Do nothing if the database has any account."""
     async with context.begin() as transaction:
         if await transaction.session.scalar(select(Account.id).limit(1)):
             return
+        past_day_count = len(demo_history.WEEKS) * DAYS_PER_WEEK
+        clock.set_time(Week.containing(clock.get_time(), "UTC").get_instant(-past_day_count, NOON))
         user_ids = await create_people(transaction)
+    await send_past_weeks(context, clock, user_ids)
+    clock.reset()
+    await build_due_editions(context)
     for conversation in demo_content.CONVERSATIONS:
-        await create_conversation(context, conversation, user_ids)
+        conversation_id = await create_conversation(context, conversation, user_ids)
+        await send_lines(context, conversation_id, conversation.lines, user_ids)
 
 
 def print_test_logins() -> None:

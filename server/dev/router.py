@@ -5,6 +5,8 @@ from pydantic import AwareDatetime
 
 from dev.clock import AdjustableClock
 from dev.mailbox import Mailbox
+from murmo import features
+from murmo.core.dependencies import CurrentContext
 from murmo.core.errors import NotFoundError
 from murmo.core.schemas import RequestModel
 
@@ -24,11 +26,13 @@ def create_development_router(mailbox: Mailbox, clock: AdjustableClock) -> APIRo
         return {"code": code}
 
     @router.put("/clock", status_code=204)
-    async def set_clock(body: ClockRequest) -> None:
-        """Set the server's time, or return to the system's with null."""
+    async def set_clock(body: ClockRequest, context: CurrentContext) -> None:
+        """Set the server's time, or return to the system's with null, and run every sweep."""
         if body.time is None:
             clock.reset()
         else:
             clock.set_time(body.time)
+        for sweep in features.SWEEPS:
+            await sweep.run(context)
 
     return router

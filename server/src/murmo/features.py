@@ -12,6 +12,9 @@ from murmo.conversations import socket_handlers as conversation_handlers
 from murmo.core.events import ServerEvent
 from murmo.core.socket_handlers import SocketHandler
 from murmo.core.worker import JobHandler, Sweep
+from murmo.editions import events as edition_events
+from murmo.editions import router as edition_routes
+from murmo.editions import tasks as edition_tasks
 from murmo.friendships import events as friendship_events
 from murmo.friendships import router as friendship_routes
 from murmo.media import tasks as media_tasks
@@ -35,6 +38,7 @@ ROUTERS: list[APIRouter] = [
     message_routes.router,
     search_routes.router,
     summary_routes.router,
+    edition_routes.router,
 ]
 
 SERVER_EVENTS: list[ServerEvent[Any]] = [
@@ -48,6 +52,8 @@ SERVER_EVENTS: list[ServerEvent[Any]] = [
     message_events.MESSAGE_NEW,
     message_events.MESSAGE_UPDATE,
     message_events.MESSAGE_DELETED,
+    edition_events.EDITION_NEW,
+    edition_events.EDITION_OPENED,
 ]
 
 SOCKET_HANDLERS: list[SocketHandler[Any]] = [
@@ -63,4 +69,5 @@ SWEEPS: list[Sweep] = [
     *account_tasks.SWEEPS,
     *media_tasks.SWEEPS,
     *message_tasks.SWEEPS,
+    *edition_tasks.SWEEPS,
 ]

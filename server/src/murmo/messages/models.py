@@ -32,6 +32,7 @@ class Message(Base):
         UniqueConstraint("conversation_id", "sequence"),
         UniqueConstraint("sender_id", "client_id"),
         Index(None, "conversation_id", "revision"),
+        Index(None, "conversation_id", "created_at"),
         Index(None, "created_at", "id"),
         Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "parent_id", postgresql_where=text("parent_id IS NOT NULL")),
