@@ -70,6 +70,22 @@ def test_a_question_does_not_supersede_a_plan():
     assert plan in summarize(plan, "Could dinner be on Sunday instead?", *FACTS[:3])
 
 
+@pytest.mark.parametrize(
+    "follow_up",
+    ["I can't make dinner on Saturday", "I'll be at the dinner on Saturday by 8pm"],
+)
+def test_one_members_own_schedule_does_not_supersede_the_plan(follow_up):
+    plan = "Dinner is on Saturday at 7pm"
+
+    assert plan in summarize(plan, follow_up, *FACTS[:3])
+
+
+def test_a_personal_remark_with_a_time_ranks_below_the_groups_facts():
+    remark = "I need to be up at 6 tomorrow"
+
+    assert remark not in summarize(*FACTS[:6], remark)
+
+
 def test_a_repeated_fact_appears_once():
     bullets = summarize(FACTS[0], "Rent due Friday, 450 each", *FACTS[1:4])
 

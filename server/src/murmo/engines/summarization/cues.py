@@ -25,6 +25,8 @@ class Cue(StrEnum):
     QUESTION = auto()
     SMALL_TALK = auto()
     ANECDOTE = auto()
+    FIRST_PERSON = auto()
+    INSTRUCTION = auto()
     REACTION = auto()
 
 

@@ -49,12 +49,13 @@ _PATTERNS = [
         (
             DetailKind.MONEY,
             rf"\b({_NUMBER})\s?(?:[$€£]|(?:euros?|dollars?|bucks|quid|pounds|reais|eur|usd|each"
-            r"|from each|a head|per (?:person|head|night|month|family|child)|pp)\b)",
+            r"|from each|a (?:head|person|night|month)|per (?:person|head|night|month|family|child)|pp)\b)",
         ),
         (DetailKind.TIME, r"\b(\d{1,2}[:h][0-5]\d|\d{1,2}\.[0-5][05])(?:\s?[ap]\.?m\b)?"),
         (DetailKind.TIME, rf"\b({_HOUR})\s?(?:[ap]\.?m|o'clock|ish|sharp)\b"),
         (DetailKind.TIME, rf"\b((?:half|quarter) (?:past |to )?{_HOUR}|noon|midday|midnight)\b"),
         (DetailKind.TIME, rf"\b({_HOUR} (?:fifteen|thirty|forty.five))\b"),
+        (DetailKind.TIME, rf"\b(?:from|between|are) ({_HOUR}) (?:to|and|till) {_HOUR}\b"),
         (DetailKind.DAY, r"\b(mon|tue|wed|thu|fri|sat|sun)(?:s|nes|rs|ur)?days?\b"),
         (DetailKind.DAY, r"\b(tue|wed|thu|fri)(?:s|rs?)?\b"),
         (DetailKind.DAY, rf"\b(?:{_MONTH}|may) (?:the )?(\d{{1,2}})(?:st|nd|rd|th)?\b"),

@@ -13,7 +13,8 @@ _TENTATIVE_CUES = frozenset({Cue.PROPOSAL, Cue.QUESTION})
 # A correction that names no topic ("make that 8") refers to a message at most this far back.
 _MAX_IMPLICIT_DISTANCE = 10
 _IMPLIED_PLAN_EVIDENCE = 1.75
-_MIN_PLAN_IMPORTANCE = 1.0
+_MIN_PLAN_IMPORTANCE = 0.5
+_RESTATEMENT_TOLERANCE = 1.0
 _POSSIBLE_EVIDENCE = 2.0
 _CERTAIN_EVIDENCE = 3.0
 # One message may revise several, such as a plan and its echo, if their evidence is this close.
@@ -43,7 +44,11 @@ def find_revisions(
             index: _weigh_content(statements[index], later)
             + _weigh_context(candidates, index, later_index)
             for index in plan_indexes
-            if _can_revise(statements[index], later)
+            if _can_revise(
+                statements[index],
+                later,
+                is_same_sender=candidates[index].sender == candidates[later_index].sender,
+            )
         }
         if (index := _find_implied_plan(statements, evidence, later_index)) is not None:
             evidence[index] += _IMPLIED_PLAN_EVIDENCE
@@ -57,10 +62,28 @@ def find_revisions(
     return revisions
 
 
-def _can_revise(earlier: Statement, later: Statement) -> bool:
-    if later.cues & _REVISING_CUES:
-        return Cue.QUESTION not in later.cues or later.cues >= {Cue.REQUEST, Cue.OBSTACLE}
-    return not later.cues & _TENTATIVE_CUES and bool(_find_conflicts(earlier, later))
+def _can_revise(earlier: Statement, later: Statement, *, is_same_sender: bool) -> bool:
+    if Cue.QUESTION in later.cues:
+        return False
+    if Cue.CANCELLATION in later.cues:
+        return True
+    is_open = is_same_sender or not earlier.cues.isdisjoint(_TENTATIVE_CUES)
+    # Someone's own schedule ("I can't come", "I'll be there at 9") leaves the group's plan intact.
+    if Cue.FIRST_PERSON in later.cues and Cue.GROUP not in later.cues and not is_open:
+        return Cue.CHANGE in later.cues and later.importance >= earlier.importance
+    if Cue.CHANGE in later.cues:
+        return True
+    # A plan that was itself a decision or a correction stands until a message says otherwise.
+    if not earlier.cues.isdisjoint({Cue.CHANGE, Cue.DECISION}) and not is_same_sender:
+        return False
+    if Cue.OBSTACLE in later.cues:
+        return True
+    is_as_informative = later.importance >= earlier.importance - _RESTATEMENT_TOLERANCE
+    return (
+        is_as_informative
+        and Cue.PROPOSAL not in later.cues
+        and bool(_find_conflicts(earlier, later))
+    )
 
 
 def _find_conflicts(earlier: Statement, later: Statement) -> list[DetailKind]:
@@ -83,8 +106,13 @@ def _weigh_content(earlier: Statement, later: Statement) -> float:
     }
     # "Thursday, not Tuesday" gives the old value next to the new one.
     contrasts_values = not repeated_kinds.isdisjoint(conflicts)
+    # Two wordy statements often share one word by chance.
+    is_coincidence = (
+        shared_word_count == 1 and min(len(earlier.topic_words), len(later.topic_words)) > 3
+    )
     return (
         1.25 * min(shared_word_count, 2)
+        - 0.75 * is_coincidence
         + 0.75 * min(len(conflicts), 2)
         + 0.75 * (DetailKind.MONEY in conflicts)
         + 0.75 * bool(repeated_kinds)
@@ -98,7 +126,7 @@ def _weigh_content(earlier: Statement, later: Statement) -> float:
 
 def _weigh_context(candidates: Sequence[Candidate], index: int, later_index: int) -> float:
     earlier, later = candidates[index], candidates[later_index]
-    return 2.0 if later.parent_index == index else 0.5 * (earlier.sender == later.sender)
+    return 1.5 if later.parent_index == index else 0.5 * (earlier.sender == later.sender)
 
 
 def _find_implied_plan(

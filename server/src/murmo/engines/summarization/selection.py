@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from murmo.engines.summarization.cues import Cue
+from murmo.engines.summarization.details import DetailKind
 from murmo.engines.summarization.excerpts import extract_excerpt
 from murmo.engines.summarization.revisions import find_revisions
 from murmo.engines.summarization.statements import Statement, parse_statement
@@ -20,6 +21,7 @@ _VIEWER_REQUEST_BONUS = 2.2
 _REVISION_BONUS = 1.0
 _REACTION_BONUS = 0.8
 _REACTION_DISTANCE = 3
+_ANSWER_BONUS = 1.0
 _POSSIBLY_SUPERSEDED_PENALTY = 1.2
 _OWN_MESSAGE_PENALTY = 1.0
 _DUPLICATE_OVERLAP = 0.75
@@ -71,6 +73,7 @@ def _score_entries(candidates: Sequence[Candidate], viewer: str) -> list[_Entry]
             continue
         score = statement.importance + _REVISION_BONUS * (index in revising_indexes)
         score -= _POSSIBLY_SUPERSEDED_PENALTY * (revision is not None)
+        score += _ANSWER_BONUS * _is_concrete_answer(candidates, statements, index)
         score += _REACTION_BONUS * (index in noticed_indexes)
         if candidate.sender == viewer:
             score -= _OWN_MESSAGE_PENALTY
@@ -94,6 +97,20 @@ def _find_noticed_indexes(candidates: Sequence[Candidate], statements: list[Stat
         if others := [i for i in targets if candidates[i].sender != candidate.sender]:
             noticed_indexes.add(max(others, key=lambda i: statements[i].importance))
     return noticed_indexes
+
+
+def _is_concrete_answer(
+    candidates: Sequence[Candidate], statements: list[Statement], index: int
+) -> bool:
+    """Whether the message answers a question with a time, day, amount or place."""
+    parent_index = candidates[index].parent_index
+    question_index = index - 1 if parent_index is None else parent_index
+    return (
+        question_index >= 0
+        and Cue.QUESTION in statements[question_index].cues
+        and bool(statements[index].details.keys() - {DetailKind.NUMBER})
+        and statements[index].cues.isdisjoint({Cue.FIRST_PERSON, Cue.QUESTION, Cue.PROPOSAL})
+    )
 
 
 def _score_relevance(statement: Statement, viewer: str, *, is_reply_to_viewer: bool) -> float:

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import cached_property
 
 from murmo.engines.summarization.cues import Cue, find_cues
 from murmo.engines.summarization.details import (
@@ -26,6 +27,7 @@ _CUE_WEIGHTS = {
     Cue.GROUP: 0.4,
     Cue.FUTURE: 0.4,
     Cue.CONSEQUENCE: 0.5,
+    Cue.INSTRUCTION: 0.7,
     Cue.ANECDOTE: -1.0,
     Cue.PROPOSAL: -0.8,
     Cue.QUESTION: -1.0,
@@ -40,6 +42,20 @@ _DETAIL_WEIGHTS = {
 }
 _TOPIC_WORD_WEIGHT = 0.3
 _MAX_SCORED_TOPIC_WORDS = 7
+_PERSONAL_PENALTY = 1.3
+# With any of these, a statement in the first person still concerns the others.
+_SHARED_CONCERN_CUES = frozenset(
+    {
+        Cue.GROUP,
+        Cue.NEWS,
+        Cue.ANNOUNCEMENT,
+        Cue.REQUEST,
+        Cue.DECISION,
+        Cue.CHANGE,
+        Cue.CANCELLATION,
+        Cue.INSTRUCTION,
+    }
+)
 _URL = re.compile(r"https?://\S+")
 
 
@@ -50,7 +66,12 @@ class Statement:
     details: Details
     topic_words: frozenset[str]
 
-    @property
+    @cached_property
+    def is_personal(self) -> bool:
+        """Whether the sender only talks about themselves, as in "I'm up at 6 tomorrow"."""
+        return Cue.FIRST_PERSON in self.cues and self.cues.isdisjoint(_SHARED_CONCERN_CUES)
+
+    @cached_property
     def importance(self) -> float:
         # "Could you...?" is a request, not an open question.
         cues = self.cues - {Cue.QUESTION} if Cue.REQUEST in self.cues else self.cues
@@ -58,6 +79,7 @@ class Statement:
             sum(weight for cue, weight in _CUE_WEIGHTS.items() if cue in cues)
             + sum(_DETAIL_WEIGHTS[kind] for kind in self.details)
             + _TOPIC_WORD_WEIGHT * min(len(self.topic_words), _MAX_SCORED_TOPIC_WORDS)
+            - _PERSONAL_PENALTY * self.is_personal
         )
 
 
