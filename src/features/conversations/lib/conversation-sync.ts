@@ -173,7 +173,7 @@ export class ConversationSync {
       return this.cache.get(conversationId) ?? (snapshot && this.storeSnapshot(snapshot));
     }
     if (!snapshot) {
-      if (!this.removedIds.has(conversationId)) this.removeConversation(conversationId);
+      this.removeConversation(conversationId);
       return null;
     }
     this.removedIds.delete(conversationId);
