@@ -1,7 +1,10 @@
 """The data that each row of the access tables runs against."""
 
 from dataclasses import dataclass, field
+from uuid import UUID
 
+from murmo.editions.building import build_editions
+from murmo.editions.weeks import Week
 from tests.support.people import send_request, upload_avatar
 
 ROLES = ("anonymous", "stranger", "removed", "member", "owner")
@@ -85,3 +88,16 @@ async def add_other_member(scenario):
     await add_friend_of_owner(scenario)
     path = f"/conversations/{scenario.values['group_id']}/members"
     await scenario.users["owner"].call("POST", path, {"userId": scenario.values["other_id"]})
+
+
+async def build_edition(scenario, role="owner"):
+    async with scenario.server.context.begin() as transaction:
+        week = Week.containing(transaction.get_time(), "UTC")
+        await build_editions(transaction, [UUID(scenario.users[role].id)], week)
+
+
+async def add_editions(scenario):
+    for role in scenario.users:
+        await build_edition(scenario, role)
+    [edition] = (await scenario.users["owner"].call("GET", "/editions"))["items"]
+    scenario.values["edition_id"] = edition["id"]

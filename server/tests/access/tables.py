@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from tests.access.scenario import (
     PRIVATE_WORD,
     add_avatar,
+    add_editions,
     add_friend_of_owner,
     add_friendship_of_owner,
     add_history,
@@ -18,6 +19,7 @@ from tests.access.scenario import (
     add_recording,
     add_request_from_owner,
     add_request_to_owner,
+    build_edition,
 )
 from tests.support.people import create_png
 
@@ -46,9 +48,10 @@ class Rule:
 
 @dataclass
 class Audience:
-    """The roles that get a server event when the owner runs the row named `trigger`."""
+    """The roles that get a server event from `trigger`."""
 
-    trigger: str
+    trigger: str | Callable
+    """The name of a row that the owner runs, or a function of the scenario."""
     roles: set
 
 
@@ -134,6 +137,11 @@ ROUTES = {
     ),
     "GET /search": Rule(SIGNED_IN, f"/search?q={PRIVATE_WORD}"),
     "POST /conversations/{id}/summary": Rule(MEMBERS, f"{GROUP}/summary", prepare=add_history),
+    # Editions
+    "GET /editions": Rule(SIGNED_IN, prepare=add_editions),
+    "PUT /editions/{id}/opened": Rule(
+        PRIVATE_TO_OWNER, "/editions/{edition_id}/opened", prepare=add_editions
+    ),
 }
 
 CLIENT_EVENTS = {
@@ -156,4 +164,6 @@ SERVER_EVENTS = {
     "profile:changed": Audience("PUT /profile", {"removed", "member", "owner"}),
     "friend:request": Audience("POST /friendships", {"owner"}),
     "block:changed": Audience("PUT /blocks/{id}", {"owner"}),
+    "edition:new": Audience(build_edition, {"owner"}),
+    "edition:opened": Audience("PUT /editions/{id}/opened", {"owner"}),
 }

@@ -20,7 +20,7 @@ def openapi():
 
 async def prepare_scenario(server, name):
     scenario = await create_scenario(server)
-    if RULES[name].prepare:
+    if name in RULES and RULES[name].prepare:
         await RULES[name].prepare(scenario)
     return scenario
 
@@ -88,7 +88,10 @@ async def test_server_event_reaches_only_its_audience(server, event_name):
     scenario = await prepare_scenario(server, audience.trigger)
     devices = {role: await user.connect() for role, user in scenario.users.items()}
 
-    await run_row(scenario, audience.trigger, "owner")
+    if callable(audience.trigger):
+        await audience.trigger(scenario)
+    else:
+        await run_row(scenario, audience.trigger, "owner")
 
     await server.wait_for_jobs()
     for device in devices.values():

@@ -11,6 +11,7 @@ from murmo.accounts.locking import lock_account
 from murmo.conversations.queries import list_contact_ids
 from murmo.core.context import Transaction
 from murmo.core.errors import ConflictError, ErrorCode, InvalidInputError
+from murmo.editions.schedule import schedule_first_edition
 from murmo.friendships.queries import select_requested_ids
 from murmo.profiles.events import PROFILE_CHANGED
 from murmo.profiles.models import Profile
@@ -61,6 +62,8 @@ async def save_profile(
             raise
         raise ConflictError("handle: is taken", code=ErrorCode.HANDLE_TAKEN) from error
 
+    if previous_user is None:
+        schedule_first_edition(transaction, profile)
     is_public = UserResponse.model_validate(profile) != previous_user
     await announce_profile(transaction, profile, is_public=is_public)
     return profile
