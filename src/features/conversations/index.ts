@@ -19,6 +19,7 @@ export { useConversationPreferences } from './hooks/use-conversation-preferences
 export { useGroupNameForm } from './hooks/use-group-name-form';
 export { useMessagePreview } from './hooks/use-message-preview';
 export { useSystemText } from './hooks/use-system-text';
+export { useUserName } from './hooks/use-user-name';
 export { MAX_GROUP_SIZE } from './lib/group';
 export type { MessagePreview } from './lib/preview';
 export { ConversationAvatar } from './ui/conversation-avatar';

@@ -1,0 +1,12 @@
+import type { TextStyle } from 'react-native';
+
+const LETTER = /\p{L}/u;
+/** Hebrew, Arabic, Syriac, Thaana and N'Ko, with their presentation forms. */
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/** Returns the direction and alignment of user text, which its first letter decides. */
+export function getDirectionStyle(text: string): TextStyle {
+  return RIGHT_TO_LEFT_LETTER.test(LETTER.exec(text)?.[0] ?? '')
+    ? { writingDirection: 'rtl', textAlign: 'right' }
+    : { writingDirection: 'ltr', textAlign: 'left' };
+}
