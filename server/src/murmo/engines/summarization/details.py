@@ -49,7 +49,8 @@ _PATTERNS = [
         (
             DetailKind.MONEY,
             rf"\b({_NUMBER})\s?(?:[$€£]|(?:euros?|dollars?|bucks|quid|pounds|reais|eur|usd|each"
-            r"|from each|a (?:head|person|night|month)|per (?:person|head|night|month|family|child)|pp)\b)",
+            r"|from each|a (?:head|person|night|month)"
+            r"|per (?:person|head|night|month|family|child)|pp)\b)",
         ),
         (DetailKind.TIME, r"\b(\d{1,2}[:h][0-5]\d|\d{1,2}\.[0-5][05])(?:\s?[ap]\.?m\b)?"),
         (DetailKind.TIME, rf"\b({_HOUR})\s?(?:[ap]\.?m|o'clock|ish|sharp)\b"),

@@ -1,7 +1,7 @@
 """Choice of the messages that someone who was away must know about."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Sequence, Set
 from dataclasses import dataclass, replace
 
 from murmo.engines.summarization.cues import Cue
@@ -25,9 +25,10 @@ _ANSWER_BONUS = 1.0
 _POSSIBLY_SUPERSEDED_PENALTY = 1.2
 _OWN_MESSAGE_PENALTY = 1.0
 _DUPLICATE_OVERLAP = 0.75
-# How much of its score a message loses by fully overlapping one that is already selected.
+# How much of its score a message loses by fully overlapping those that are already selected.
 _REDUNDANCY_PENALTY = 0.7
 _ROTATING_BULLET_COUNT = 2
+_MAX_RANKING_LENGTH = 18
 
 
 @dataclass(frozen=True)
@@ -36,6 +37,9 @@ class _Entry:
     statement: Statement
     score: float
     terms: frozenset[str]
+
+    def measure_overlap(self, terms: Set[str]) -> float:
+        return len(self.terms & terms) / len(self.terms)
 
 
 def score_highlight(english_text: str) -> float:
@@ -80,7 +84,9 @@ def _score_entries(candidates: Sequence[Candidate], viewer: str) -> list[_Entry]
         else:
             parent = None if candidate.parent_index is None else candidates[candidate.parent_index]
             is_reply_to_viewer = parent is not None and parent.sender == viewer
-            score += _score_relevance(statement, viewer, is_reply_to_viewer=is_reply_to_viewer)
+            score += _score_relevance(
+                candidate.text, statement, viewer, is_reply_to_viewer=is_reply_to_viewer
+            )
         terms = statement.topic_words.union(*statement.details.values())
         entries.append(_Entry(index, statement, score, terms or frozenset({statement.text})))
     return entries
@@ -113,11 +119,13 @@ def _is_concrete_answer(
     )
 
 
-def _score_relevance(statement: Statement, viewer: str, *, is_reply_to_viewer: bool) -> float:
+def _score_relevance(
+    full_text: str, statement: Statement, viewer: str, *, is_reply_to_viewer: bool
+) -> float:
     """Return the bonus of a message that names or answers `viewer`, higher for a request."""
     first_name = re.escape(viewer.strip().partition(" ")[0])
     # The name may begin a handle, as in "@lena_p".
-    is_named = re.search(rf"(?<!\w){first_name}(?![^\W_])", statement.text, re.IGNORECASE)
+    is_named = re.search(rf"(?<!\w){first_name}(?![^\W_])", full_text, re.IGNORECASE)
     if not (first_name and is_named) and not is_reply_to_viewer:
         return 0.0
     is_request = not statement.cues.isdisjoint({Cue.REQUEST, Cue.QUESTION, Cue.OBLIGATION})
@@ -125,20 +133,19 @@ def _score_relevance(statement: Statement, viewer: str, *, is_reply_to_viewer: b
 
 
 def _rank_entries(entries: list[_Entry]) -> list[_Entry]:
-    """Order by score, lowered for overlap with higher entries, and drop near-duplicates."""
+    """Order by score, lowered for what higher entries already cover, and drop near-duplicates."""
     ranking: list[_Entry] = []
-    overlaps = dict.fromkeys((entry.index for entry in entries), 0.0)
-    while entries and len(ranking) < 3 * MAX_BULLET_COUNT:
-        rescored = [
-            replace(e, score=e.score - abs(e.score) * _REDUNDANCY_PENALTY * overlaps[e.index])
-            for e in entries
-        ]
-        best = max(rescored, key=lambda entry: (entry.score, entry.index))
+    covered_terms: set[str] = set()
+
+    def discount_entry(entry: _Entry) -> _Entry:
+        penalty = _REDUNDANCY_PENALTY * abs(entry.score) * entry.measure_overlap(covered_terms)
+        return replace(entry, score=entry.score - penalty)
+
+    while entries and len(ranking) < _MAX_RANKING_LENGTH:
+        best = max(map(discount_entry, entries), key=lambda entry: (entry.score, entry.index))
         ranking.append(best)
-        for entry in entries:
-            overlap = len(entry.terms & best.terms) / len(entry.terms)
-            overlaps[entry.index] = max(overlaps[entry.index], overlap)
-        entries = [entry for entry in entries if overlaps[entry.index] < _DUPLICATE_OVERLAP]
+        covered_terms |= best.terms
+        entries = [e for e in entries if e.measure_overlap(best.terms) < _DUPLICATE_OVERLAP]
     return ranking
 
 

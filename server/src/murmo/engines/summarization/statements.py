@@ -75,6 +75,9 @@ class Statement:
     def importance(self) -> float:
         # "Could you...?" is a request, not an open question.
         cues = self.cues - {Cue.QUESTION} if Cue.REQUEST in self.cues else self.cues
+        # In a longer message, "thanks" or "maybe" is an aside and not its purpose.
+        if len(self.topic_words) >= _MAX_SCORED_TOPIC_WORDS:
+            cues -= {Cue.SMALL_TALK, Cue.PROPOSAL}
         return (
             sum(weight for cue, weight in _CUE_WEIGHTS.items() if cue in cues)
             + sum(_DETAIL_WEIGHTS[kind] for kind in self.details)
