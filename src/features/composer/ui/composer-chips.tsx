@@ -1,5 +1,5 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Speech from 'lucide-react-native/icons/speech';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,7 +56,7 @@ export function ComposerChips(props: ComposerChipsProps) {
         {mode === 'text' && callChip}
         {mode === 'locked' && (
           <Chip
-            icon={Square}
+            icon={CircleStop}
             label={t('stop')}
             aria-label={t('stopLabel')}
             onPress={onStopRecording}

@@ -148,6 +148,18 @@ describe('holding the microphone button', () => {
     expect(sendVoice.mock.calls).toMatchObject([[{ durationMs: 6000 }]]);
   });
 
+  test('sends to its own conversation and parent when another is opened at once', async () => {
+    const parent = { id: 'message-3', sequence: 3 };
+    const { speak, setProps } = await renderComposer({ parent });
+    await holdButton();
+    await speak(2);
+
+    await releaseButton();
+    await setProps({ conversationId: 'conversation-2' });
+
+    expect(sendVoice.mock.calls).toMatchObject([[{ conversationId: CONVERSATION_ID, parent }]]);
+  });
+
   test('for under a second shows "Hold to record"', async () => {
     const { speak } = await renderComposer();
     await holdButton();

@@ -5,7 +5,9 @@ import { TextInput, View } from 'react-native';
 import { createThemedStyles, radii, sizes, typography, useTheme } from '@/shared/theme';
 import { Text } from '@/shared/ui';
 
-const VERTICAL_PADDING = (sizes.composer - typography.body.lineHeight) / 2;
+/** Keeps scrolled text clear of the field's rounded corners. */
+const VERTICAL_MARGIN = (sizes.composer - sizes.touchTarget) / 2;
+const VERTICAL_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 const MAX_LINE_COUNT = 5;
 
 type MessageFieldProps = {
@@ -60,13 +62,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     ...typography.body,
     flex: 1,
-    minHeight: sizes.composer,
+    minHeight: sizes.touchTarget,
     maxHeight: MAX_LINE_COUNT * typography.body.lineHeight + 2 * VERTICAL_PADDING,
+    marginVertical: VERTICAL_MARGIN,
     paddingTop: VERTICAL_PADDING,
     paddingBottom: VERTICAL_PADDING,
     paddingLeft: 18,
     paddingRight: 0,
     color: colors.text,
   },
-  counter: { paddingHorizontal: 18, paddingTop: 4, paddingBottom: 10 },
+  counter: { paddingHorizontal: 18, paddingBottom: 10 },
 }));

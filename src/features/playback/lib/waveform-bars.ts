@@ -6,13 +6,14 @@ export function getBarCount(width: number): number {
   return Math.max(0, Math.floor((width - BAR_WIDTH) / BAR_PITCH) + 1);
 }
 
-/** Reduces a waveform of levels from 0 to 100 to `barCount` levels from 0 to 1, keeping peaks. */
+/** Reduces a waveform of levels from 0 to 100 to `barCount` levels from 0 to 1. */
 export function fitWaveform(waveform: readonly number[], barCount: number): number[] {
   const bucketLength = waveform.length / barCount;
   return Array.from({ length: barCount }, (_, index) => {
     const start = Math.floor(index * bucketLength);
     const end = Math.max(start + 1, Math.floor((index + 1) * bucketLength));
-    return Math.max(0, ...waveform.slice(start, end)) / 100;
+    const total = waveform.slice(start, end).reduce((sum, level) => sum + level, 0);
+    return total / (end - start) / 100;
   });
 }
 

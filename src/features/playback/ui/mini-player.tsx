@@ -50,16 +50,17 @@ function MiniPlayerBar({ track, onOpen }: MiniPlayerProps & { track: Track }) {
         style={styles.summary}
         onPress={() => location && onOpen(location)}
       >
-        <View style={styles.titleRow}>
+        <View style={styles.row}>
           <Text variant="secondary" weight="bold" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
           {status === 'playing' && <PlayingIndicator size={14} />}
-          <View style={styles.spacer} />
-          <RemainingTime track={track} />
         </View>
-        <View style={styles.track}>
-          <Animated.View style={[styles.progress, progressStyle]} />
+        <View style={styles.row}>
+          <View style={styles.track}>
+            <Animated.View style={[styles.progress, progressStyle]} />
+          </View>
+          <RemainingTime track={track} />
         </View>
       </PressableScale>
       <View style={styles.actions}>
@@ -89,11 +90,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: sizes.row / 2,
     backgroundColor: colors.sentBubble,
   },
-  summary: { flex: 1, justifyContent: 'center', gap: 5, minHeight: sizes.touchTarget },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  summary: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
-  spacer: { flex: 1 },
-  track: { height: 4, borderRadius: radii.pill, overflow: 'hidden', backgroundColor: colors.fill },
+  track: {
+    flex: 1,
+    height: 4,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.fill,
+  },
   progress: { flex: 1, transformOrigin: 'left', backgroundColor: colors.text },
   actions: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { emotionColors, radii } from '@/shared/theme';
+import { createThemedStyles, radii } from '@/shared/theme';
 
 import { usePlayback } from '../hooks/playback-context';
 import { useIsHeard, usePrefetch, useTrackStatus } from '../hooks/use-track-state';
@@ -22,6 +22,7 @@ type VoicePlayerProps = {
 /** The controls of one track. Playback belongs to the app, and continues after this unmounts. */
 export function VoicePlayer({ track, showsUnheard = false, getNextTrack }: VoicePlayerProps) {
   const { t } = useTranslation('playback');
+  const styles = useStyles();
   const playback = usePlayback();
   const status = useTrackStatus(track.id);
   const isUnheard = !useIsHeard(track.id) && showsUnheard;
@@ -44,13 +45,13 @@ export function VoicePlayer({ track, showsUnheard = false, getNextTrack }: Voice
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   player: { flexDirection: 'row', alignItems: 'center', gap: 10, minWidth: 150 },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   unheardMarker: {
     width: 8,
     height: 8,
     borderRadius: radii.pill,
-    backgroundColor: emotionColors.energy,
+    backgroundColor: colors.text,
   },
-});
+}));

@@ -6,7 +6,7 @@ import type { FileDirectory } from '@/shared/services/files';
 import type { MicrophoneBuffer, MicrophoneService } from '@/shared/services/microphone';
 
 import { MAX_DURATION_MS, MIN_DURATION_MS, Recording, type RecordingTarget } from './recording';
-import { toMeterLevel } from './signal/levels';
+import { toMeterLevels } from './signal/levels';
 import type { VoiceFilter } from './signal/voice-filters';
 import type { ReplyParent, VoiceDrafts } from './voice-drafts';
 
@@ -183,7 +183,7 @@ export class Recorder {
     });
 
     const { durationMs, amplitudes } = recording;
-    this.meter.setState({ durationMs, levels: amplitudes.slice(-METER_LENGTH).map(toMeterLevel) });
+    this.meter.setState({ durationMs, levels: toMeterLevels(amplitudes.slice(-METER_LENGTH)) });
     this.restartBufferTimer();
     if (durationMs >= MAX_DURATION_MS) this.finish('limitReached');
     else if (Math.floor(durationMs / 1000) > previousSeconds) drafts.save(recording.toDraft());

@@ -106,7 +106,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   lockHint: {
     alignItems: 'center',
     gap: 6,
-    paddingVertical: 13,
+    paddingVertical: 12,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: `0 4px 14px ${colors.shadow}`,

@@ -91,10 +91,9 @@ function LiveWaveform() {
     offset.set(withSequence(withTiming(0, { duration: 0 }), glide));
   }, [levels, offset]);
 
-  // Squaring spreads the decibel scale, so that syllables stand out from room noise.
   const barLevels = Array.from(
     { length: barCount },
-    (_, index) => (levels[levels.length - barCount + index] ?? 0) ** 2,
+    (_, index) => levels[levels.length - barCount + index] ?? 0,
   );
 
   return (

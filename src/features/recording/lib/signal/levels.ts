@@ -1,7 +1,6 @@
 const WAVEFORM_LENGTH = 64;
-/** The meter shows -60 dBFS as 0 and -15 dBFS as 1. */
-const METER_FLOOR_DB = -60;
-const METER_RANGE_DB = 45;
+/** -40 dBFS. The meter does not enlarge anything quieter, which is room noise. */
+const METER_MIN_REFERENCE = 0.01;
 
 export function measureRms(samples: Float32Array): number {
   let energy = 0;
@@ -19,10 +18,10 @@ export function measurePeak(samples: Float32Array): number {
   return peak;
 }
 
-/** Converts an RMS amplitude to a live meter level from 0 to 1. */
-export function toMeterLevel(rms: number): number {
-  const level = (20 * Math.log10(rms) - METER_FLOOR_DB) / METER_RANGE_DB;
-  return Math.min(1, Math.max(0, level));
+/** Scales RMS amplitudes to levels from 0 to 1, so that a quiet microphone still fills the meter. */
+export function toMeterLevels(amplitudes: readonly number[]): number[] {
+  const reference = Math.max(...amplitudes, METER_MIN_REFERENCE);
+  return amplitudes.map((amplitude) => amplitude / reference);
 }
 
 /** Reduces per-buffer RMS amplitudes to a message's waveform: 64 levels from 0 to 100. */
