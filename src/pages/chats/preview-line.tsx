@@ -55,7 +55,7 @@ export function PreviewLine({ preview, compact = false }: PreviewLineProps) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  prefix: { maxWidth: '45%' },
+  prefix: { flexShrink: 0, maxWidth: '45%' },
   text: { flexShrink: 1 },
   regularSize: { fontSize: 15, lineHeight: 22 },
 });

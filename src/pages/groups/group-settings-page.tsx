@@ -35,7 +35,7 @@ import { RenameSheet } from './rename-sheet';
 function GroupSettings({ group }: { group: Conversation }) {
   const { t } = useTranslation('conversations');
   const { accountId } = useAccount();
-  const { toggleMuted } = useConversationPreferences(group);
+  const { isMuted, toggleMuted } = useConversationPreferences(group);
   const [openPrompt, setOpenPrompt] = useState<'rename' | 'add' | 'leave' | null>(null);
   const closePrompt = () => setOpenPrompt(null);
   const isOwner = group.ownerId === accountId;
@@ -63,7 +63,7 @@ function GroupSettings({ group }: { group: Conversation }) {
       <ToggleRow
         icon={BellOff}
         title={t('actions.mute')}
-        value={group.muted}
+        value={isMuted}
         onValueChange={toggleMuted}
         style={styles.firstOption}
       />

@@ -13,6 +13,7 @@ function PermissionPrompt({ wasRefused, canAsk, onAsk }: PermissionPromptProps) 
   const { t } = useTranslation('friends');
   return (
     <EmptyState
+      compact={wasRefused}
       emotion={wasRefused ? 'neutral' : 'joy'}
       title={t(wasRefused ? 'invite.deniedTitle' : 'invite.introTitle')}
       message={t(wasRefused ? 'invite.deniedMessage' : 'invite.introMessage')}

@@ -30,7 +30,7 @@ export function SearchResults({ text, query }: SearchResultsProps) {
           <RelationButton person={person} />
         </PersonRow>
       )}
-      ListHeaderComponent={<SectionHeader title={t('search.results')} />}
+      ListHeaderComponent={people.length > 0 ? <SectionHeader title={t('search.results')} /> : null}
       ListEmptyComponent={
         query.data ? (
           <EmptyState compact title={t('search.emptyTitle')} message={t('search.emptyMessage')} />

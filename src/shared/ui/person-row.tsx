@@ -24,7 +24,7 @@ export function PersonRow({ person, subtitle, onPress, children }: PersonRowProp
     <>
       <Avatar id={person.id} name={person.displayName} url={person.avatarUrl} />
       <View style={styles.texts}>
-        <Text weight="bold" align="left" numberOfLines={1}>
+        <Text weight="bold" align="left" numberOfLines={2}>
           {person.displayName}
         </Text>
         {subtitle ? (

@@ -4,7 +4,7 @@ import { useErrorToast } from '@/shared/ui';
 import { useUpdateMembership } from './use-conversation-mutations';
 
 export function useConversationPreferences({ id, pinned, muted }: Schemas['ConversationResponse']) {
-  const { mutateAsync } = useUpdateMembership();
+  const { mutateAsync, isPending, variables } = useUpdateMembership();
   const showError = useErrorToast();
 
   // Pinning unmounts the caller's row, which would drop an `onError` passed to `mutate`.
@@ -12,8 +12,12 @@ export function useConversationPreferences({ id, pinned, muted }: Schemas['Conve
     mutateAsync({ conversationId: id, ...changes }).catch(showError);
   }
 
+  // A pending change shows at once, and reverts if it fails.
+  const isMuted = isPending ? (variables.muted ?? muted) : muted;
+
   return {
+    isMuted,
     togglePinned: () => updatePreferences({ pinned: !pinned }),
-    toggleMuted: () => updatePreferences({ muted: !muted }),
+    toggleMuted: () => updatePreferences({ muted: !isMuted }),
   };
 }
