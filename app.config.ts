@@ -4,7 +4,7 @@ const APPLICATION_ID = 'app.murmo';
 const LIGHT_BACKGROUND = '#FBF2D8';
 const DARK_BACKGROUND = '#1B1915';
 const MICROPHONE_PERMISSION = 'Murmo uses the microphone for your voice messages and calls.';
-const CAMERA_PERMISSION = 'Murmo uses the camera for video calls and your profile photo.';
+const CAMERA_PERMISSION = 'Murmo uses the camera for video calls.';
 
 const config: ExpoConfig = {
   name: 'Murmo',

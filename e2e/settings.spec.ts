@@ -95,7 +95,7 @@ test('a switch that cannot be saved reverts and says why', async ({ openApp }) =
   await page.context().setOffline(true);
   await autoTranslate.click();
 
-  await expect(page.getByRole('alert')).toHaveText("You're offline. Connect and try again.");
+  await expect(page.getByRole('alert')).toHaveText("You're offline. This needs a connection.");
   await expect(autoTranslate).toBeChecked();
 });
 

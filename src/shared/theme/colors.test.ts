@@ -3,7 +3,13 @@ import tinycolor from 'tinycolor2';
 import { emotionColors, getAvatarTint, getEmotionTint, pastels, themes } from '.';
 
 const MINIMUM_CONTRAST = 4.5;
-const BACKGROUNDS = ['background', 'conversationBackground', 'surface', 'sentBubble'];
+const BACKGROUNDS = [
+  'background',
+  'conversationBackground',
+  'overlayBackground',
+  'surface',
+  'sentBubble',
+];
 const TEXT_COLORS = ['text', 'secondaryText', 'danger', 'success'];
 
 function combine(firstValues, secondValues) {

@@ -21,6 +21,8 @@ export const lightColors = {
   ...fixedColors,
   background: '#F7F7F7',
   conversationBackground: '#FBF2D8',
+  /** Sheets and dialogs. */
+  overlayBackground: '#F7F7F7',
   surface: WHITE,
   sentBubble: BUTTER,
   text: INK,
@@ -44,6 +46,7 @@ export const darkColors: Colors = {
   ...fixedColors,
   background: '#141311',
   conversationBackground: '#1B1915',
+  overlayBackground: '#1B1915',
   surface: '#2A2723',
   sentBubble: '#4A3F1E',
   text: '#F7F4EC',

@@ -85,7 +85,7 @@ export function ConfirmDialog({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, scheme }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   container: {
     flexGrow: 1,
@@ -100,7 +100,9 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     maxWidth: 360,
     padding: spacing.screen,
     borderRadius: radii.sheet,
-    backgroundColor: scheme === 'dark' ? colors.conversationBackground : colors.background,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.overlayBackground,
   },
   texts: { gap: 8, paddingHorizontal: 8, paddingVertical: 12 },
   button: { minHeight: sizes.row },

@@ -71,6 +71,7 @@ function PresentedSheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={null}
       handleComponent={SheetHandle}
@@ -80,7 +81,6 @@ function PresentedSheet({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: Math.max(keyboardHeight, insets.bottom) + 12 }]}
@@ -108,6 +108,16 @@ function PresentedSheet({
   );
 }
 
+/** Hides the page behind the sheet from VoiceOver, which ignores the siblings of a modal view. */
+function SheetContainer({ children }: { children?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
   return (
@@ -131,11 +141,12 @@ function SheetHandle() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, scheme }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: scheme === 'dark' ? colors.conversationBackground : colors.background,
+    backgroundColor: colors.overlayBackground,
   },
   handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: 14 },
   handle: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.strongFill },
