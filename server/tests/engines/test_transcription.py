@@ -65,6 +65,12 @@ async def test_keeps_a_short_reply(transcribe, phrase):
     assert (await transcribe(samples)).strip(".!") == phrase
 
 
+async def test_transcribes_a_recording_with_no_pause_at_its_edges(transcribe):
+    text = "i am so happy to see you at the beach tomorrow"
+
+    assert (await transcribe(synthesize_samples(text))).strip(".") == text
+
+
 async def test_transcribes_a_very_quiet_recording(transcribe):
     assert "dinner in the garden" in await transcribe(synthesize_samples(SENTENCE) / 100)
 

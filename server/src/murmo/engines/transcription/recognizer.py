@@ -15,6 +15,8 @@ from murmo.engines.transcription.chunking import MAX_CHUNK_SECONDS, Span
 _MAX_LOADED_MODELS = 2
 _TARGET_PEAK = 0.25
 _MAX_GAIN = 100
+# The model mishears a word at the very edge, as when the button is released right after it.
+_EDGE_SILENCE_LENGTH = round(0.3 * SAMPLE_RATE)
 # Half of Moonshine's default, which averages away a word as short as "no".
 _DETECTION_WINDOW_SECONDS = 0.25
 # These scripts take more tokens than Moonshine's default limit of 6.5 a second.
@@ -46,7 +48,7 @@ def find_speech(model: TranscriptionModel, samples: Samples) -> list[Span]:
 
 def recognize_speech(model: TranscriptionModel, samples: Samples) -> str:
     """Return the words in one chunk. It must hold speech: the model invents words for silence."""
-    audio = _normalize_gain(samples).tolist()
+    audio = np.pad(_normalize_gain(samples), _EDGE_SILENCE_LENGTH).tolist()
     transcript = _load_recognizer(model).transcribe_without_streaming(audio, SAMPLE_RATE)
     return remove_decoder_loop(" ".join(line.text for line in transcript.lines).strip())
 
