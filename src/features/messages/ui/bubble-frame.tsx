@@ -47,6 +47,7 @@ export function BubbleFrame({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bubble: {
+    flexShrink: 1,
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: 14,

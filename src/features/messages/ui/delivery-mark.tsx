@@ -20,7 +20,7 @@ const MARKS = {
   read: { icon: CheckCheck, color: 'success' },
 } as const;
 
-export type DeliveryStatus = keyof typeof MARKS;
+type DeliveryStatus = keyof typeof MARKS;
 
 export function DeliveryMark({ status }: { status: DeliveryStatus }) {
   const { t } = useTranslation('messages');

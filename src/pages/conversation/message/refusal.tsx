@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type PendingMessage, useOutbox } from '@/features/outbox';
+import { useErrorMessage } from '@/shared/lib/use-error-message';
+import { spacing } from '@/shared/theme';
+import { PillButton, Text } from '@/shared/ui';
+
+/** Says why the server refused a message, below its bubble. */
+export function Refusal({ pending, onDelete }: { pending: PendingMessage; onDelete: () => void }) {
+  const { t } = useTranslation(['messages', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const outbox = useOutbox();
+  return (
+    <View style={styles.refusal}>
+      <View role="alert" style={styles.texts}>
+        <Text variant="caption" weight="bold" color="danger">
+          {t('delivery.failed')}
+        </Text>
+        <Text variant="caption" color="secondaryText" align="right">
+          {getErrorMessage({ code: pending.errorCode })}
+        </Text>
+      </View>
+      <View style={styles.buttons}>
+        <PillButton label={t('common:delete')} size="small" variant="surface" onPress={onDelete} />
+        <PillButton
+          label={t('common:retry')}
+          size="small"
+          variant="primary"
+          onPress={() => outbox.retry(pending.clientId)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  refusal: {
+    alignItems: 'flex-end',
+    gap: 6,
+    paddingVertical: 6,
+    paddingLeft: 64,
+    paddingRight: spacing.screen,
+  },
+  texts: { alignItems: 'flex-end' },
+  buttons: { flexDirection: 'row', gap: spacing.row },
+});
