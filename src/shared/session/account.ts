@@ -8,7 +8,7 @@ import type { FileService } from '@/shared/services/files';
 import type { KeyValueStore } from '@/shared/services/storage';
 import { type AccountStores, createRevocableStore, QueryPersister } from '@/shared/storage';
 
-import { createQueryClient } from './query-client';
+import { createQueryClient, refreshQueries } from './query-client';
 import { applyProfileEvent } from './user-cache';
 
 export type SessionServices = DataServices & { files: FileService };
@@ -56,13 +56,7 @@ export function openAccount(options: AccountOptions): AccountHandle {
     // The system may terminate a background app without notice.
     services.appState.subscribe(() => persister.flush()),
     realtime.on('profile:changed', (event) => applyProfileEvent(queryClient, event, accountId)),
-    realtime.onResync(() => {
-      void queryClient.invalidateQueries({
-        predicate: ({ queryKey, meta, state }) =>
-          state.data === undefined ||
-          !(meta ?? queryClient.getQueryDefaults(queryKey).meta)?.isSynced,
-      });
-    }),
+    realtime.onResync(() => refreshQueries(queryClient)),
   ];
 
   return {

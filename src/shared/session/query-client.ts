@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 
 import { getErrorCode } from '@/shared/api';
 import type { NetworkService } from '@/shared/services/network';
@@ -22,4 +22,20 @@ export function createQueryClient(network: NetworkService): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+}
+
+/** Refetches what may have missed events, except the data that a sync class keeps current. */
+export function refreshQueries(queryClient: QueryClient): void {
+  const isOutdated = ({ queryKey, meta, state }: Query) =>
+    state.data === undefined || !(meta ?? queryClient.getQueryDefaults(queryKey).meta)?.isSynced;
+
+  // Invalidation keeps a first request that is in flight, although it may predate those events.
+  for (const query of queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' })) {
+    if (query.state.data !== undefined) continue;
+    const { queryKey } = query;
+    void Promise.allSettled([query.promise]).then(() =>
+      queryClient.invalidateQueries({ queryKey, exact: true, predicate: isOutdated }),
+    );
+  }
+  void queryClient.invalidateQueries({ predicate: isOutdated });
 }
