@@ -22,7 +22,7 @@ async function openGroup(openApp, options = {}) {
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('recording', async ({ openApp }) => {
-  const page = await openGroup(openApp);
+  const page = await openGroup(openApp, { reducedMotion: 'no-preference' });
   await pressRecordButton(page);
   await waitForRecordedSeconds(page, 4);
   await capture(page, 'composer-holding');
@@ -39,6 +39,16 @@ test('locked recording and its draft', async ({ openApp }) => {
 
   await getButton(page, 'Delete recording').click();
   await capture(page, 'composer-delete-draft');
+});
+
+test('interrupted recording', async ({ openApp }) => {
+  const page = await openGroup(openApp);
+  await lockRecording(page);
+  await waitForRecordedSeconds(page, 2);
+  await getButton(page, 'Back').click();
+  await page.getByRole('button', { name: /Lisbon trip/ }).click();
+  await expect(page.getByText('Recording was interrupted.')).toBeVisible();
+  await capture(page, 'composer-interrupted');
 });
 
 test('filter and language pickers', async ({ openApp }) => {
