@@ -1,34 +1,40 @@
-"""Emotion inference with the weights that `training.emotion.train` writes."""
+"""Emotion detection with the weights that `training.emotion` writes."""
 
 from functools import cache
 from pathlib import Path
 
-import numpy as np
-from numpy.typing import NDArray
-
-from murmo.engines.emotion.features import extract_features
+from murmo.engines.emotion.encoding import build_sequence
 from murmo.engines.emotion.labels import Emotion, EmotionResult
+from murmo.engines.emotion.mixture import mix_heads
+from murmo.engines.emotion.model import EmotionModel
+from murmo.engines.emotion.network import Floats
 
 WEIGHTS_PATH = Path(__file__).with_name("weights.npz")
 MIN_SCORE = 0.4
 
-
-@cache
-def _load_weights() -> tuple[dict[str, int], NDArray[np.float32], NDArray[np.float32]]:
-    with np.load(WEIGHTS_PATH) as archive:
-        names = archive["names"].tobytes().decode().split("\n")
-        indexes = {name: index for index, name in enumerate(names)}
-        return indexes, archive["weights"].astype(np.float32), archive["bias"]
+_EMOTIONS = tuple(Emotion)
 
 
 def detect_emotion(english_text: str, original_text: str) -> EmotionResult:
-    """Classify a message by its English words and the emoji and emphasis of `original_text`."""
-    indexes, weights, bias = _load_weights()
-    logits = bias.copy()
-    for name, value in extract_features(english_text, original_text).items():
-        if name in indexes:
-            logits += value * weights[indexes[name]]
-    probabilities = np.exp(logits) / np.exp(logits).sum()
-    score = float(probabilities.max())
-    emotion = list(Emotion)[int(probabilities.argmax())]
-    return EmotionResult(emotion if score >= MIN_SCORE else Emotion.NEUTRAL, score)
+    """Classify a message by its English words and the emoji and emphasis of `original_text`.
+
+    `english_text` is empty for a message without a translation.
+    """
+    model = _load_model()
+    sequence = build_sequence(english_text, original_text)
+    # Punctuation alone does not tell one emotion from another.
+    if not any(token.is_meaningful and token.text in model.indexes for token in sequence):
+        return EmotionResult(Emotion.NEUTRAL, 0.0)
+    return choose_emotion(mix_heads(model.compute_logits(sequence)))
+
+
+def choose_emotion(probabilities: Floats) -> EmotionResult:
+    """Return the most probable emotion, or neutral if its probability is under `MIN_SCORE`."""
+    index = int(probabilities.argmax())
+    score = min(float(probabilities[index]), 1.0)
+    return EmotionResult(_EMOTIONS[index] if score >= MIN_SCORE else Emotion.NEUTRAL, score)
+
+
+@cache
+def _load_model() -> EmotionModel:
+    return EmotionModel.load(WEIGHTS_PATH)

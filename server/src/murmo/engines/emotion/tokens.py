@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 import emoji
 
-# Longer texts are classified by their beginning, which bounds the time per message.
+# A longer text is classified by its beginning and end, which bounds the time per message.
 MAX_CHARACTERS = 1200
 NEGATION_SCOPE_LENGTH = 5
 
@@ -56,6 +56,11 @@ class Token:
     text: str
     is_negated: bool = False
 
+    @property
+    def is_meaningful(self) -> bool:
+        """Whether this is a word or an `:emoji_name:`, not a number, mark or `<marker>`."""
+        return self.text[0].isalpha() or self.text[0] == ":"
+
 
 def tokenize(text: str) -> list[Token]:
     """Split English `text` into lower-case words, numbers and punctuation marks."""
@@ -74,7 +79,7 @@ def tokenize(text: str) -> list[Token]:
 
 def find_emoji_names(text: str) -> list[str]:
     """Return the names of the distinct emoji and emoticons in `text`, without skin tones."""
-    text = _ADDRESS.sub(" ", text[:MAX_CHARACTERS])
+    text = _ADDRESS.sub(" ", _shorten_text(text))
     symbols = [symbol for symbol, pattern in _EMOTICONS.items() if pattern.search(text)]
     if not text.isascii():
         symbols += [match["emoji"] for match in emoji.emoji_list(text)]
@@ -84,7 +89,7 @@ def find_emoji_names(text: str) -> list[str]:
 
 def find_emphasis(text: str) -> list[str]:
     """Return the kinds of emphasis in `text`, which may be in any language."""
-    text = _ADDRESS.sub(" ", unicodedata.normalize("NFKC", text[:MAX_CHARACTERS]))
+    text = _ADDRESS.sub(" ", unicodedata.normalize("NFKC", _shorten_text(text)))
     marks = [mark for mark in ("!", "!!", "?", "??", "...") if mark in text]
     if "?!" in text or "!?" in text:
         marks.append("?!")
@@ -95,8 +100,14 @@ def find_emphasis(text: str) -> list[str]:
     return marks
 
 
+def _shorten_text(text: str) -> str:
+    if len(text) <= MAX_CHARACTERS:
+        return text
+    return f"{text[: MAX_CHARACTERS // 2]}\n{text[-MAX_CHARACTERS // 2 :]}"
+
+
 def _normalize_text(text: str) -> str:
-    text = unicodedata.normalize("NFKD", text[:MAX_CHARACTERS].replace("’", "'")).lower()
+    text = unicodedata.normalize("NFKD", _shorten_text(text).replace("’", "'")).lower()
     text = _ADDRESS.sub(" ", text.encode("ascii", "ignore").decode())
     text = _NEGATED_AUXILIARY.sub(r"\1 not", _REPEATED_LETTER.sub(r"\1\1", text))
     for pattern, expansion in _CONTRACTIONS:

@@ -1,0 +1,1 @@
+"""Scripts that produce the model weights shipped in the server package."""

@@ -1,0 +1,1 @@
+"""Training of the emotion classifier; see docs/emotion.md."""
