@@ -78,7 +78,8 @@ test('a new group reaches the friends who were ticked', async ({ openApp }) => {
 });
 
 test('leaving New group with a typed name asks first', async ({ openApp }) => {
-  const [mira] = await createUsers('Mira Kova');
+  const [mira, kenji] = await createUsers('Mira Kova', 'Kenji Sato');
+  await makeFriends(mira, kenji);
   const page = await openApp(mira);
   await getButton(page, 'New group').click();
   await page.getByRole('textbox', { name: 'Group name' }).fill('Book club');

@@ -93,6 +93,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 7 },
   title: { flexShrink: 1 },
-  time: { marginLeft: 'auto' },
+  time: { flexShrink: 0, marginLeft: 'auto' },
   preview: { flex: 1 },
 }));

@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     gap: 8,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    paddingVertical: 7,
   },
   name: { flexShrink: 1 },
   titleSkeleton: { marginTop: 10, marginBottom: 60 },

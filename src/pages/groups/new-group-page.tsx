@@ -21,6 +21,7 @@ import {
   Notice,
   QueryPlaceholder,
   Screen,
+  ScrollContent,
   SectionHeader,
   useDiscardGuard,
 } from '@/shared/ui';
@@ -52,17 +53,19 @@ export function NewGroupPage({ navigation }: PageProps<'NewGroup'>) {
     );
   }
 
-  function renderEmptyList() {
-    if (!friendsQuery.data) return <QueryPlaceholder query={friendsQuery} compact />;
-    if (friends.length > 0) return <NoMatchesText searchText={searchText} />;
+  if (friendsQuery.data?.length === 0) {
     return (
-      <EmptyState
-        compact
-        title={t('group.noFriendsTitle')}
-        message={t('group.noFriendsMessage')}
-        actionLabel={t('chats.findPeople')}
-        onAction={() => navigation.popTo('Tabs', { screen: 'People' })}
-      />
+      <Screen>
+        <BackHeader title={t('chats.newGroup')} />
+        <ScrollContent>
+          <EmptyState
+            title={t('group.noFriendsTitle')}
+            message={t('group.noFriendsMessage')}
+            actionLabel={t('chats.findPeople')}
+            onAction={() => navigation.popTo('Tabs', { screen: 'People' })}
+          />
+        </ScrollContent>
+      </Screen>
     );
   }
 
@@ -95,7 +98,13 @@ export function NewGroupPage({ navigation }: PageProps<'NewGroup'>) {
             />
           </>
         }
-        ListEmptyComponent={renderEmptyList()}
+        ListEmptyComponent={
+          friendsQuery.data ? (
+            <NoMatchesText searchText={searchText} />
+          ) : (
+            <QueryPlaceholder query={friendsQuery} compact />
+          )
+        }
         footer={
           <>
             {isFull && <Notice icon={Users} message={t('group.full', { max: MAX_GROUP_SIZE })} />}

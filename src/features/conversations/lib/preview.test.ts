@@ -45,6 +45,12 @@ test('keeps the sender apart from right-to-left text', () => {
   expect(preview).toEqual({ sender: 'Lucía:', text: 'أرسل PDF الآن!' });
 });
 
+test('isolates a right-to-left sender from its colon', () => {
+  const preview = getPreview({}, { showsSender: true, actorName: 'نور' });
+
+  expect(preview.sender).toBe('\u200E\u2068نور\u2069:');
+});
+
 test('hides the name and words of a blocked sender', () => {
   const preview = getPreview({ text: 'Spam' }, { isSenderBlocked: true, showsSender: true });
 

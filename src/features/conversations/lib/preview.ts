@@ -2,7 +2,7 @@ import type { getDisplayText } from '@/features/messages';
 import type { Schemas } from '@/shared/api';
 import { formatDuration } from '@/shared/lib/format-duration';
 
-import { getSystemText, type SystemTextContext } from './system-text';
+import { getSystemText, isolateName, type SystemTextContext } from './system-text';
 
 export type PreviewIcon = 'voice' | 'translated' | 'hidden' | 'call' | 'missedCall';
 
@@ -42,7 +42,8 @@ export function getMessagePreview(
   if (message.deletedAt) return { icon: 'hidden', text: t('preview.deleted') };
   if (isSenderBlocked) return { icon: 'hidden', text: t('preview.blocked') };
 
-  const sender = showsSender && actorName ? t('preview.sender', { name: actorName }) : undefined;
+  const sender =
+    showsSender && actorName ? t('preview.sender', { name: isolateName(actorName) }) : undefined;
   const text = toSingleLine(displayText.text ?? '');
   if (message.kind !== 'voice') {
     return { icon: displayText.isTranslated ? 'translated' : undefined, sender, text };

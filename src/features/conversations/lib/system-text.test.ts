@@ -29,7 +29,7 @@ test.each([
 test('isolates a right-to-left name from its sentence', () => {
   const text = describeEvent('amara', { type: 'member_left' }, { actorName: 'نور' });
 
-  expect(text).toBe('\u2068نور\u2069 left');
+  expect(text).toBe('\u200E\u2068نور\u2069 left');
 });
 
 test('keeps interpolation syntax in a group name as text', () => {

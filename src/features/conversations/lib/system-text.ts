@@ -14,9 +14,12 @@ export interface SystemTextContext {
 
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
 
-/** Wraps a right-to-left name in a Unicode isolate, so that it cannot reorder its sentence. */
-function isolateName(name: string): string {
-  return RIGHT_TO_LEFT_LETTER.test(name) ? `\u2068${name}\u2069` : name;
+/**
+ * Wraps a right-to-left name in a Unicode isolate, so that it cannot reorder its sentence. The
+ * left-to-right mark is for text engines that detect the direction from inside an isolate.
+ */
+export function isolateName(name: string): string {
+  return RIGHT_TO_LEFT_LETTER.test(name) ? `\u200E\u2068${name}\u2069` : name;
 }
 
 /** Describes a system message. Sentences about the viewer have their own keys, as verbs inflect. */
