@@ -1,3 +1,7 @@
+import os
+import subprocess
+import sys
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -93,6 +97,17 @@ def test_a_long_transcript_is_classified_with_its_ending():
     text = "the bus goes past the station and then turns left. " * 40 + "I am so furious with them"
 
     assert detect_emotion(text, text) != detect_emotion(text[:-25], text[:-25])
+
+
+def test_detection_limits_blas_to_one_thread():
+    script = (
+        "from murmo.engines.emotion import detect_emotion; detect_emotion('hi', 'hi');"
+        "from threadpoolctl import threadpool_info;"
+        "assert all(pool['num_threads'] == 1 for pool in threadpool_info())"
+    )
+    environment = {**os.environ, "OPENBLAS_NUM_THREADS": "4"}
+
+    assert subprocess.run([sys.executable, "-c", script], env=environment).returncode == 0
 
 
 @settings(deadline=None)

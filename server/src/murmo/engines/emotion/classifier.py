@@ -3,6 +3,8 @@
 from functools import cache
 from pathlib import Path
 
+from threadpoolctl import threadpool_limits  # type: ignore[import-untyped]
+
 from murmo.engines.emotion.encoding import build_sequence
 from murmo.engines.emotion.labels import Emotion, EmotionResult
 from murmo.engines.emotion.mixture import mix_heads
@@ -37,4 +39,7 @@ def choose_emotion(probabilities: Floats) -> EmotionResult:
 
 @cache
 def _load_model() -> EmotionModel:
+    # The matrices are tiny, and on a busy machine BLAS threads wait on each other for far longer
+    # than the multiplication takes. The limit applies to the whole process.
+    threadpool_limits(limits=1, user_api="blas")
     return EmotionModel.load(WEIGHTS_PATH)
