@@ -96,9 +96,9 @@ export function ConversationHeader({ conversation, onSummarize }: ConversationHe
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 2 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   texts: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   title: { fontSize: 19, lineHeight: 24 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  statusText: { flexShrink: 1, fontSize: 13 },
+  statusText: { flexShrink: 1 },
 });

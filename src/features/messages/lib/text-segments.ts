@@ -1,4 +1,5 @@
 import { find } from 'linkifyjs';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 export interface TextSegment {
   text: string;
@@ -20,4 +21,13 @@ export function splitLinks(text: string): TextSegment[] {
   }
   segments.push({ text: text.slice(index) });
   return segments.filter((segment) => segment.text !== '');
+}
+
+const MAX_LARGE_EMOJI_COUNT = 3;
+const EMOJI_ONLY =
+  /^[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\u200D\uFE0F]+$/u;
+
+/** Whether `text` is one to three emoji and nothing else, which a bubble draws large. */
+export function isLargeEmoji(text: string): boolean {
+  return EMOJI_ONLY.test(text) && countGraphemes(text) <= MAX_LARGE_EMOJI_COUNT;
 }

@@ -1,40 +1,50 @@
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, ErrorText, Sheet, TextField } from '@/shared/ui';
+import { typography } from '@/shared/theme';
+import { Button, ErrorText, Sheet, TextField, useConfirm } from '@/shared/ui';
 
 import { useCorrectTranscript } from '../hooks/use-message-mutations';
 import type { Message } from '../lib/message';
 
-type CorrectionSheetProps = { message: Message; onClose: () => void };
-
-export function CorrectionSheet(props: CorrectionSheetProps) {
-  const { t } = useTranslation('messages');
-  return (
-    <Sheet
-      visible
-      title={t('actions.correct')}
-      subtitle={t('correction.subtitle')}
-      onClose={props.onClose}
-    >
-      <CorrectionForm {...props} />
-    </Sheet>
-  );
-}
-
-function CorrectionForm({ message, onClose }: CorrectionSheetProps) {
+export function CorrectionSheet({ message, onClose }: { message: Message; onClose: () => void }) {
   const { t } = useTranslation(['messages', 'common']);
+  const confirm = useConfirm();
   const correction = useCorrectTranscript();
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: { transcript: message.transcript ?? '' },
-  });
+  const [isVisible, setIsVisible] = useState(true);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({ defaultValues: { transcript: message.transcript ?? '' } });
   const saveTranscript = handleSubmit(({ transcript }) =>
     correction.mutate({ message, transcript }, { onSuccess: onClose }),
   );
 
+  /** A swipe has already dismissed the sheet, so keeping the changes presents it again. */
+  async function closeSheet() {
+    if (!isDirty) return onClose();
+    setIsVisible(false);
+    const isDiscarded = await confirm({
+      title: t('common:discard.title'),
+      message: t('common:discard.message'),
+      confirmLabel: t('common:discard.confirm'),
+      cancelLabel: t('common:discard.cancel'),
+      destructive: true,
+    });
+    if (isDiscarded) onClose();
+    else setIsVisible(true);
+  }
+
   return (
-    <>
+    <Sheet
+      visible={isVisible}
+      title={t('actions.correct')}
+      subtitle={t('correction.subtitle')}
+      onClose={closeSheet}
+    >
       <Controller
         name="transcript"
         control={control}
@@ -54,14 +64,20 @@ function CorrectionForm({ message, onClose }: CorrectionSheetProps) {
       <ErrorText error={correction.error} />
       <Button
         label={t('common:save')}
-        disabled={!formState.isDirty}
+        disabled={!isDirty}
         loading={correction.isPending}
         onPress={() => saveTranscript()}
       />
-    </>
+    </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: 96, maxHeight: 180, paddingVertical: 14, textAlignVertical: 'top' },
+  field: {
+    ...typography.body,
+    minHeight: 96,
+    maxHeight: 180,
+    marginVertical: 12,
+    textAlignVertical: 'top',
+  },
 });

@@ -5,7 +5,7 @@ import { type AccessibilityProps, Linking, StyleSheet, View } from 'react-native
 import { getDirectionStyle } from '@/shared/lib/text-direction';
 import { getHitSlop, PressableScale, Text, useToast } from '@/shared/ui';
 
-import { splitLinks } from '../lib/text-segments';
+import { isLargeEmoji, splitLinks } from '../lib/text-segments';
 
 /** A longer text fills more than `COLLAPSED_LINE_COUNT` lines of the widest bubble. */
 const MAX_UNCOLLAPSED_LENGTH = 280;
@@ -33,7 +33,7 @@ export function MessageText({ text, isCollapsible, accessibilityProps }: Message
     <View style={styles.container}>
       <Text
         numberOfLines={hasToggle && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
-        style={getDirectionStyle(text)}
+        style={[getDirectionStyle(text), isLargeEmoji(text) && styles.largeEmoji]}
         {...accessibilityProps}
       >
         {segments.map(({ text: segmentText, url }, index) =>
@@ -70,6 +70,7 @@ export function MessageText({ text, isCollapsible, accessibilityProps }: Message
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, flexShrink: 1, gap: 4 },
+  largeEmoji: { fontSize: 40, lineHeight: 50 },
   link: { textDecorationLine: 'underline' },
   toggle: { alignSelf: 'flex-start' },
 });

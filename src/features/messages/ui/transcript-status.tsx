@@ -54,7 +54,7 @@ export function TranscriptStatus({ message, accessibilityProps }: TranscriptStat
         <PillButton
           label={t('common:retry')}
           size="small"
-          variant="primary"
+
           loading={retranscription.isPending}
           onPress={() => retranscription.mutate({ message }, { onError: showError })}
         />
@@ -64,7 +64,7 @@ export function TranscriptStatus({ message, accessibilityProps }: TranscriptStat
 }
 
 const styles = StyleSheet.create({
-  skeleton: { width: '100%', gap: 9, paddingVertical: 5 },
+  skeleton: { flex: 1, gap: 9, paddingVertical: 5 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, width: '100%' },
   explanation: { flex: 1 },
 });

@@ -15,6 +15,7 @@ export function CatchUpButton({
   const styles = useStyles();
   return (
     <PressableScale
+      testID="catch-up"
       aria-label={t('catchUpLabel', { count: unreadCount })}
       style={styles.button}
       onPress={onPress}

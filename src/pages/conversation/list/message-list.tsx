@@ -6,11 +6,13 @@ import { type Conversation, useMarkRead } from '@/features/conversations';
 import { useIsForeground } from '@/shared/session';
 
 import { MessageRow } from '../message/message-row';
+import { FloatingDay } from './floating-day';
 import { LatestButton } from './latest-button';
 import { ListEdge } from './list-edge';
 import { getItemSequence, type ListItem } from './list-items';
 import { ListSkeleton } from './list-skeleton';
 import { DaySeparator, SystemRow, UnreadDivider } from './separators';
+import { TopFade } from './top-fade';
 import type { MessageWindow } from './use-message-window';
 import { findTargetIndex, useScrollTarget } from './use-scroll-target';
 
@@ -38,7 +40,7 @@ export function MessageList({ conversation, items, messageWindow, topInset }: Me
   const listRef = useRef<FlatList<ListItem>>(null);
   const [visibleItems, setVisibleItems] = useState<ListItem[]>([]);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const [initialRowCount] = useState(() => findTargetIndex(items, target) + ROWS_PER_SCREEN);
+  const [initialRowCount] = useState(() => (findTargetIndex(items, target) ?? 0) + ROWS_PER_SCREEN);
   const { isReached, isRevealed, handleScrollFailure } = useScrollTarget({
     listRef,
     items,
@@ -119,6 +121,8 @@ export function MessageList({ conversation, items, messageWindow, topInset }: Me
         }
         onScrollToIndexFailed={handleScrollFailure}
       />
+      <TopFade />
+      {isReached && isScrolledUp && <FloatingDay visibleItems={visibleItems} top={topInset} />}
       {!isRevealed && (
         <View style={StyleSheet.absoluteFill}>
           <ListSkeleton />

@@ -6,6 +6,8 @@ import { getItemSequence, type ListItem } from './list-items';
 const ATTEMPT_INTERVAL_MS = 60;
 const SCROLL_ANIMATION_MS = 350;
 const MAX_ATTEMPT_COUNT = 40;
+/** A cached timeline lacks the target's row until it has caught up with the server. */
+const MISSING_ROW_ATTEMPT_COUNT = 15;
 
 /** Each new object is one request to scroll. */
 export type ScrollTarget =
@@ -14,13 +16,17 @@ export type ScrollTarget =
 /** Where the row comes to rest, from 0 at the bottom of the list to 1 at its top. */
 const VIEW_POSITIONS = { latest: 1, unread: 0.85, message: 0.5 };
 
-export function findTargetIndex(items: readonly ListItem[], target: ScrollTarget): number {
+export function findTargetIndex(
+  items: readonly ListItem[],
+  target: ScrollTarget,
+): number | undefined {
+  if (target.type === 'latest') return 0;
   const index = items.findIndex((item) =>
     target.type === 'message'
       ? getItemSequence(item) === target.sequence
       : item.type === target.type,
   );
-  return Math.max(0, index);
+  return index < 0 ? undefined : index;
 }
 
 type ScrollTargetOptions = {
@@ -44,12 +50,11 @@ export function useScrollTarget({ listRef, items, visibleItems, target }: Scroll
   const isRevealed = reachedTarget !== null;
 
   const attemptScroll = useEffectEvent((attemptCount: number) => {
-    const index = findTargetIndex(items, target);
+    const targetIndex = findTargetIndex(items, target);
+    if (targetIndex === undefined && attemptCount < MISSING_ROW_ATTEMPT_COUNT) return;
+    const index = targetIndex ?? 0;
     const isVisible = visibleItems.some(({ key }) => key === items[index]?.key);
-    if (
-      (attemptCount > 0 && hasScrolled.current && isVisible) ||
-      attemptCount >= MAX_ATTEMPT_COUNT
-    ) {
+    if ((hasScrolled.current && isVisible) || attemptCount >= MAX_ATTEMPT_COUNT) {
       setReachedTarget(target);
       return;
     }
@@ -63,6 +68,7 @@ export function useScrollTarget({ listRef, items, visibleItems, target }: Scroll
 
   useEffect(() => {
     if (isReached) return;
+    hasScrolled.current = false;
     let timeout: ReturnType<typeof setTimeout>;
     function runAttempt(attemptCount: number) {
       attemptScroll(attemptCount);

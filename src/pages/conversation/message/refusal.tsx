@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type PendingMessage, useOutbox } from '@/features/outbox';
+import { ApiError } from '@/shared/api';
 import { useErrorMessage } from '@/shared/lib/use-error-message';
 import { spacing } from '@/shared/theme';
 import { PillButton, Text } from '@/shared/ui';
@@ -18,7 +19,7 @@ export function Refusal({ pending, onDelete }: { pending: PendingMessage; onDele
           {t('delivery.failed')}
         </Text>
         <Text variant="caption" color="secondaryText" align="right">
-          {getErrorMessage({ code: pending.errorCode })}
+          {getErrorMessage(new ApiError(pending.errorCode ?? 'unknown'))}
         </Text>
       </View>
       <View style={styles.buttons}>
