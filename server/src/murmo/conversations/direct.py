@@ -11,7 +11,6 @@ from murmo.conversations.models import Conversation, ConversationKind, Membershi
 from murmo.conversations.schemas import MembershipEvent
 from murmo.core.context import Transaction
 from murmo.core.errors import ErrorCode, ForbiddenError
-from murmo.moderation.queries import has_block_between
 
 
 def get_pair_key(first_id: UUID, second_id: UUID) -> str:
@@ -65,14 +64,10 @@ async def open_direct_conversation(
     return conversation_id
 
 
-async def require_reachable_peer(
-    transaction: Transaction, conversation: LockedConversation, user_id: UUID
-) -> None:
+def require_reachable_peer(conversation: LockedConversation) -> None:
     """In a direct conversation, refuse if either user blocked the other or the peer is deleted."""
-    if conversation.row.kind is not ConversationKind.DIRECT:
-        return
-    peer_ids = [member_id for member_id in conversation.member_ids if member_id != user_id]
-    if not peer_ids or await transaction.session.scalar(
-        select(has_block_between(user_id, peer_ids[0]))
+    members = conversation.members
+    if conversation.row.kind is ConversationKind.DIRECT and (
+        len(members) < 2 or any(member.has_blocked_a_member for member in members)
     ):
         raise ForbiddenError("The other member cannot be reached.", code=ErrorCode.BLOCKED)

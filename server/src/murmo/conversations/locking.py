@@ -1,23 +1,26 @@
 """The conversation lock, which orders every change to its messages and members."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, exists, select
+from sqlalchemy.orm import aliased
 
 from murmo.conversations.models import Conversation, Membership
 from murmo.core.context import Transaction
 from murmo.core.errors import NotFoundError
+from murmo.moderation.models import Block
 from murmo.profiles.models import Profile
 
 
-@dataclass(frozen=True)
-class Member:
+class Member(NamedTuple):
     user_id: UUID
     slot: int
     first_sequence: int
     language: str
     auto_translate: bool
+    has_blocked_a_member: bool
 
 
 @dataclass
@@ -46,19 +49,35 @@ class LockedConversation:
         return self.row.revision
 
 
-async def list_members(transaction: Transaction, conversation_id: UUID) -> list[Member]:
-    rows = await transaction.session.execute(
-        select(
-            Membership.user_id,
-            Membership.slot,
-            Membership.first_sequence,
-            Profile.language,
-            Profile.auto_translate,
-        )
-        .join(Profile)
-        .where(Membership.conversation_id == conversation_id)
-        .order_by(Membership.first_sequence, Membership.slot)
+# Every message runs these statements, so they are built once.
+SELECT_AND_LOCK_CONVERSATION = (
+    select(Conversation)
+    .where(Conversation.id == bindparam("conversation_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+OtherMembership = aliased(Membership)
+SELECT_MEMBERS = (
+    select(
+        Membership.user_id,
+        Membership.slot,
+        Membership.first_sequence,
+        Profile.language,
+        Profile.auto_translate,
+        exists().where(
+            Block.blocker_id == Membership.user_id,
+            Block.blocked_id == OtherMembership.user_id,
+            OtherMembership.conversation_id == Membership.conversation_id,
+        ),
     )
+    .join(Profile)
+    .where(Membership.conversation_id == bindparam("conversation_id"))
+    .order_by(Membership.first_sequence, Membership.slot)
+)
+
+
+async def list_members(transaction: Transaction, conversation_id: UUID) -> list[Member]:
+    rows = await transaction.session.execute(SELECT_MEMBERS, {"conversation_id": conversation_id})
     return [Member(*row) for row in rows]
 
 
@@ -66,10 +85,7 @@ async def find_and_lock_conversation(
     transaction: Transaction, conversation_id: UUID
 ) -> LockedConversation | None:
     row = await transaction.session.scalar(
-        select(Conversation)
-        .where(Conversation.id == conversation_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
+        SELECT_AND_LOCK_CONVERSATION, {"conversation_id": conversation_id}
     )
     if row is None:
         return None

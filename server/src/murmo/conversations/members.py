@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 
 from murmo.conversations.events import MEMBERSHIP_CHANGED
 from murmo.conversations.locking import (
@@ -31,14 +31,17 @@ def announce_change(transaction: Transaction, conversation: LockedConversation) 
 async def require_friends(
     transaction: Transaction, user_ids: Collection[UUID], *, owner_id: UUID
 ) -> None:
-    friend_count = await transaction.session.scalar(
-        select(func.count()).where(
+    """Also keep the friends' profiles from being deleted until the transaction ends."""
+    friend_ids = await transaction.session.scalars(
+        select(Profile.id)
+        .with_for_update(read=True, key_share=True)
+        .where(
             Profile.id.in_(user_ids),
             Profile.id.in_(select_friend_ids(owner_id)),
             ~has_block_between(owner_id, Profile.id),
         )
     )
-    if friend_count != len(user_ids):
+    if len(friend_ids.all()) != len(user_ids):
         raise ForbiddenError("Only the owner's friends can be added.", code=ErrorCode.NOT_FRIENDS)
 
 

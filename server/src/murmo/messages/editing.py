@@ -111,7 +111,7 @@ async def set_reaction(
     """A user has at most one reaction on a message. None removes it."""
     conversation, message = await lock_readable_message(transaction, message_id, user_id)
     require_not_deleted(message)
-    await require_reachable_peer(transaction, conversation, user_id)
+    require_reachable_peer(conversation)
     reactions = {key: value for key, value in message.reactions.items() if key != str(user_id)}
     if emoji is not None:
         reactions[str(user_id)] = emoji

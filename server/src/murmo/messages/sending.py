@@ -4,37 +4,35 @@ import asyncio
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import and_, exists, select
+from sqlalchemy.exc import IntegrityError
 
 from murmo.conversations.direct import require_reachable_peer
 from murmo.conversations.locking import LockedConversation, lock_conversation
 from murmo.core.context import Context, Transaction
-from murmo.core.errors import ConflictError, NotFoundError
+from murmo.core.errors import ConflictError, ForbiddenError, NotFoundError
 from murmo.media.audio import convert_recording
 from murmo.messages.access import select_readable_messages
 from murmo.messages.enrichment import enrich_inline, queue_enrichment
 from murmo.messages.models import Message, MessageKind, TranscriptStatus
 from murmo.messages.schemas import MessageResponse, SendRequest, SendTextRequest, SendVoiceRequest
-from murmo.messages.timeline import append_message
+from murmo.messages.timeline import append_message, create_blank_message
 from murmo.messages.transcription import start_transcription
 
 
 async def find_duplicate(
-    transaction: Transaction,
-    conversation: LockedConversation,
-    request: SendRequest,
-    sender_id: UUID,
+    transaction: Transaction, request: SendRequest, sender_id: UUID
 ) -> MessageResponse | None:
     """Return the message that an earlier attempt with the same client id stored."""
+    is_same_attempt = and_(Message.sender_id == sender_id, Message.client_id == request.client_id)
+    if not await transaction.session.scalar(select(exists().where(is_same_attempt))):
+        return None
     message = await transaction.session.scalar(
-        select(Message).where(
-            Message.sender_id == sender_id, Message.client_id == request.client_id
+        select_readable_messages(sender_id).where(
+            is_same_attempt, Message.conversation_id == request.conversation_id
         )
     )
     if message is None:
-        return None
-    first_sequence = conversation.get_member(sender_id).first_sequence
-    if message.conversation_id != conversation.row.id or message.sequence < first_sequence:
         raise ConflictError(f"clientId {request.client_id} belongs to another message.")
     return MessageResponse.model_validate(message)
 
@@ -46,14 +44,9 @@ async def create_message(
     sender_id: UUID,
 ) -> Message:
     """Check that the sender may post, and return the fields that all kinds share."""
-    await require_reachable_peer(transaction, conversation, sender_id)
-    message = Message(
-        id=uuid4(),
-        sender_id=sender_id,
-        client_id=request.client_id,
-        translations={},
-        content_version=0,
-    )
+    require_reachable_peer(conversation)
+    message = create_blank_message(sender_id)
+    message.client_id = request.client_id
     if request.parent_id is not None:
         parent = await transaction.session.scalar(
             select_readable_messages(sender_id).where(
@@ -67,33 +60,45 @@ async def create_message(
     return message
 
 
+async def insert_text(
+    transaction: Transaction, request: SendTextRequest, sender_id: UUID
+) -> MessageResponse:
+    conversation = await lock_conversation(
+        transaction, request.conversation_id, member_id=sender_id
+    )
+    message = await create_message(transaction, conversation, request, sender_id)
+    if request.synthesized:
+        message.kind = MessageKind.VOICE
+        message.synthesized = True
+        message.transcript = request.text
+        message.transcript_status = TranscriptStatus.DONE
+    else:
+        message.kind = MessageKind.TEXT
+        message.text = request.text
+    message.source_language = transaction.context.services.inference.detect_language(
+        request.text, conversation.get_member(sender_id).language
+    )
+    enrich_inline(message, request.text)
+    response = await append_message(transaction, conversation, message)
+    await queue_enrichment(transaction, message, conversation.members)
+    return response
+
+
 async def send_text(
     context: Context, request: SendTextRequest, *, sender_id: UUID
 ) -> MessageResponse:
     rate = context.settings.rate_limits.messages_per_account
     await context.rate_limiter.consume(rate, key=f"messages:{sender_id}")
-    async with context.begin() as transaction:
-        conversation = await lock_conversation(
-            transaction, request.conversation_id, member_id=sender_id
-        )
-        if duplicate := await find_duplicate(transaction, conversation, request, sender_id):
-            return duplicate
-        message = await create_message(transaction, conversation, request, sender_id)
-        if request.synthesized:
-            message.kind = MessageKind.VOICE
-            message.synthesized = True
-            message.transcript = request.text
-            message.transcript_status = TranscriptStatus.DONE
-        else:
-            message.kind = MessageKind.TEXT
-            message.text = request.text
-        message.source_language = context.services.inference.detect_language(
-            request.text, conversation.get_member(sender_id).language
-        )
-        enrich_inline(message, request.text)
-        response = await append_message(transaction, conversation, message)
-        await queue_enrichment(transaction, message, conversation.members)
-        return response
+    try:
+        async with context.begin() as transaction:
+            return await insert_text(transaction, request, sender_id)
+    except (IntegrityError, ForbiddenError):
+        # Retries are rare, so the unique constraint finds them and no query is spent up front.
+        # A retry of what was stored before a block also succeeds.
+        async with context.begin() as transaction:
+            if duplicate := await find_duplicate(transaction, request, sender_id):
+                return duplicate
+        raise
 
 
 async def send_voice(
@@ -107,7 +112,7 @@ async def send_voice(
         conversation = await lock_conversation(
             transaction, request.conversation_id, member_id=sender_id
         )
-        if duplicate := await find_duplicate(transaction, conversation, request, sender_id):
+        if duplicate := await find_duplicate(transaction, request, sender_id):
             return duplicate
         message = await create_message(transaction, conversation, request, sender_id)
         # The file is stored after every check, so that a refusal leaves none, and before the

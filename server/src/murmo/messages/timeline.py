@@ -1,15 +1,49 @@
 """Appends and revises messages under the conversation lock, and tells their readers."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, insert, select, update
+from sqlalchemy.orm.attributes import set_committed_value
 
 from murmo.conversations.locking import LockedConversation, find_and_lock_conversation
+from murmo.conversations.models import Conversation
 from murmo.core.context import Transaction
 from murmo.core.events import ServerEvent
 from murmo.messages.events import MESSAGE_DELETED, MESSAGE_NEW, MESSAGE_UPDATE
 from murmo.messages.models import Message, MessageKind
 from murmo.messages.schemas import MessageResponse, SystemEvent
+
+COLUMN_NAMES = Message.__table__.columns.keys()
+
+# Every message runs this. One prebuilt statement takes half the time of the ORM's flush.
+INSERTED = (
+    insert(Message)
+    .values({name: bindparam(f"new_{name}") for name in COLUMN_NAMES})
+    .returning(Message.conversation_id, Message.sequence, Message.revision, Message.created_at)
+    .cte()
+)
+APPEND_MESSAGE = (
+    update(Conversation)
+    .where(Conversation.id == INSERTED.c.conversation_id)
+    .values(
+        last_sequence=INSERTED.c.sequence,
+        revision=INSERTED.c.revision,
+        last_message_at=INSERTED.c.created_at,
+    )
+)
+
+
+def create_blank_message(sender_id: UUID) -> Message:
+    return Message(
+        id=uuid4(),
+        sender_id=sender_id,
+        reactions={},
+        translations={},
+        synthesized=False,
+        transcript_corrected=False,
+        emotion_overridden=False,
+        content_version=0,
+    )
 
 
 def emit_to_readers(
@@ -27,14 +61,23 @@ def emit_to_readers(
 async def append_message(
     transaction: Transaction, conversation: LockedConversation, message: Message
 ) -> MessageResponse:
-    conversation.row.last_sequence += 1
-    conversation.row.last_message_at = transaction.get_time()
-    message.conversation_id = conversation.row.id
-    message.sequence = conversation.row.last_sequence
-    message.revision = conversation.take_next_revision()
-    message.created_at = conversation.row.last_message_at
-    transaction.session.add(message)
+    """Store a message from `create_blank_message`. It does not join the session."""
+    row = conversation.row
+    message.conversation_id = row.id
+    message.sequence = row.last_sequence + 1
+    message.revision = row.revision + 1
+    message.created_at = transaction.get_time()
+    values = {f"new_{name}": getattr(message, name) for name in COLUMN_NAMES}
+    counters = {
+        "last_sequence": message.sequence,
+        "revision": message.revision,
+        "last_message_at": message.created_at,
+    }
     await transaction.session.flush()
+    connection = await transaction.session.connection()
+    await connection.execute(APPEND_MESSAGE, values)
+    for name, value in counters.items():
+        set_committed_value(row, name, value)
     return emit_to_readers(transaction, conversation, MESSAGE_NEW, message)
 
 
@@ -45,8 +88,9 @@ async def post_system_message(
     *,
     actor_id: UUID,
 ) -> None:
-    system_event = event.model_dump(mode="json", exclude_none=True)
-    message = Message(kind=MessageKind.SYSTEM, sender_id=actor_id, system_event=system_event)
+    message = create_blank_message(actor_id)
+    message.kind = MessageKind.SYSTEM
+    message.system_event = event.model_dump(mode="json", exclude_none=True)
     await append_message(transaction, conversation, message)
 
 
