@@ -1,5 +1,4 @@
-import type { ChildProcess } from 'node:child_process';
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { mkdirSync, mkdtempSync, openSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -24,8 +23,21 @@ async function createDatabase() {
   throw new Error('dev.temporary_database printed no database address');
 }
 
-/** A server and a separate worker on a temporary database, which outlives their crashes. */
+async function startRedis(): Promise<string> {
+  const port = await getPort({ host: HOST });
+  const args = ['--bind', HOST, '--port', `${port}`, '--save', ''];
+  const redis = spawn('redis-server', args, { stdio: ['ignore', 'pipe', 'inherit'] });
+  redis.on('error', () => console.error('The fault run needs redis-server on PATH.'));
+  process.on('exit', () => redis.kill('SIGKILL'));
+  for await (const line of createInterface(redis.stdout)) {
+    if (line.includes('Ready to accept connections')) return `redis://${HOST}:${port}`;
+  }
+  throw new Error('redis-server exited during start-up');
+}
+
+/** A server and a separate worker on a temporary database and Redis, which outlive their crashes. */
 export async function createBackend() {
+  const redisUrl = await startRedis();
   const database = await createDatabase();
   const port = await getPort({ host: HOST });
   const url = `http://${HOST}:${port}`;
@@ -39,6 +51,7 @@ export async function createBackend() {
     HOST,
     PORT: `${port}`,
     DATABASE_URL: database.url,
+    MURMO_REDIS_URL: redisUrl,
     MURMO_SECRET_KEY: randomBytes(32).toString('hex'),
     MURMO_FILE_DIRECTORY: fileDirectory,
     MURMO_MODEL_DIRECTORY: path.join(SERVER_DIRECTORY, '.test-models'),

@@ -54,11 +54,6 @@ async function countErrors(phones: [Phone, ...Phone[]], workload: Workload) {
     return countUntranscribed() === 0;
   });
 
-  // Without Redis the worker's events reach no client, so the last transcripts need a catch-up.
-  for (const { services } of phones) {
-    services.appState.setForeground(false);
-    services.appState.setForeground(true);
-  }
   let outdatedClients = 0;
   await waitUntil(async () => {
     const results = await Promise.all(phones.map((phone) => isPhoneCurrent(phone, stored)));
