@@ -1,5 +1,4 @@
-import { notifyManager, useQuery } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
 import { catchNotFound } from '@/shared/api';
 import { useAccount } from '@/shared/session';
@@ -7,23 +6,10 @@ import { useAccount } from '@/shared/session';
 import { type Message, pickLatestRevision } from '../lib/message';
 import { getMessageKey } from '../lib/message-sync';
 import { findMessage } from '../lib/timeline';
-import { useMessageSync } from './messages-provider';
+import { useTimelineSelector } from './use-timeline-selector';
 
 function useCachedMessage(conversationId: string, messageId: string | null) {
-  const { timelines } = useMessageSync();
-  const { queryClient } = useAccount();
-
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const scheduleChange = notifyManager.batchCalls(onChange);
-      return queryClient.getQueryCache().subscribe(({ type, query }) => {
-        if (type === 'updated' && query.queryKey[1] === conversationId) scheduleChange();
-      });
-    },
-    [queryClient, conversationId],
-  );
-
-  return useSyncExternalStore(subscribe, () => {
+  return useTimelineSelector(conversationId, (timelines) => {
     if (messageId === null) return undefined;
     const versions = timelines
       .getAll(conversationId)

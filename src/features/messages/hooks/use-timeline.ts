@@ -7,6 +7,7 @@ import type { Message } from '../lib/message';
 import { coversSequence } from '../lib/timeline';
 import type { Anchor } from '../lib/timeline-cache';
 import { useMessageSync } from './messages-provider';
+import { useTimelineSelector } from './use-timeline-selector';
 
 const NO_MESSAGES: Message[] = [];
 
@@ -54,7 +55,8 @@ export function useTimeline(conversationId: string, initialSequence?: number) {
   );
 
   const [anchor, setAnchor] = useState(() => chooseAnchor(initialSequence));
-  const { data, error, refetch } = useQuery(sync.getTimelineQuery(conversationId, anchor));
+  const { error, refetch } = useQuery(sync.getTimelineQuery(conversationId, anchor));
+  const data = useTimelineSelector(conversationId, (cache) => cache.get(conversationId, anchor));
   const older = usePageLoader(conversationId, anchor, 'before');
   const newer = usePageLoader(conversationId, anchor, 'after');
   const jumpCount = useRef(0);

@@ -21,8 +21,7 @@ function createMemoizedConverter(accountId: string) {
 
 /**
  * Returns the conversation's unsent messages in sending order, without those that
- * `timelineMessages` already holds. Call it in the component that calls `useTimeline`, so that
- * one render replaces a pending message with its confirmed version.
+ * `timelineMessages` already holds.
  */
 export function usePendingMessages(
   conversationId: string,
