@@ -6,6 +6,10 @@ from fastapi import APIRouter
 
 from murmo.accounts import router as account_routes
 from murmo.accounts import tasks as account_tasks
+from murmo.calls import events as call_events
+from murmo.calls import router as call_routes
+from murmo.calls import socket_handlers as call_handlers
+from murmo.calls import tasks as call_tasks
 from murmo.conversations import events as conversation_events
 from murmo.conversations import router as conversation_routes
 from murmo.conversations import socket_handlers as conversation_handlers
@@ -39,6 +43,7 @@ ROUTERS: list[APIRouter] = [
     search_routes.router,
     summary_routes.router,
     edition_routes.router,
+    call_routes.router,
 ]
 
 SERVER_EVENTS: list[ServerEvent[Any]] = [
@@ -54,11 +59,17 @@ SERVER_EVENTS: list[ServerEvent[Any]] = [
     message_events.MESSAGE_DELETED,
     edition_events.EDITION_NEW,
     edition_events.EDITION_OPENED,
+    call_events.CALL_RING,
+    call_events.CALL_STATE,
+    call_events.CALL_OFFER,
+    call_events.CALL_ANSWER,
+    call_events.CALL_ICE,
 ]
 
 SOCKET_HANDLERS: list[SocketHandler[Any]] = [
     *conversation_handlers.SOCKET_HANDLERS,
     *message_handlers.SOCKET_HANDLERS,
+    *call_handlers.SOCKET_HANDLERS,
 ]
 
 JOB_HANDLERS: list[JobHandler[Any]] = [
@@ -70,4 +81,5 @@ SWEEPS: list[Sweep] = [
     *media_tasks.SWEEPS,
     *message_tasks.SWEEPS,
     *edition_tasks.SWEEPS,
+    *call_tasks.SWEEPS,
 ]

@@ -37,6 +37,10 @@ class ErrorCode(StrEnum):
     NOT_SENDER = auto()
     TOO_FEW_MESSAGES = auto()
 
+    CALL_FULL = auto()
+    CALL_ENDED = auto()
+    ALREADY_IN_CALL = auto()
+
 
 class ErrorResponse(ResponseModel):
     code: ErrorCode

@@ -1,0 +1,1 @@
+"""Audio and video calls: their state, and the signalling between their participants."""
