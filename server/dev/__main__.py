@@ -8,7 +8,6 @@ from tempfile import TemporaryDirectory
 from typing import Annotated
 
 import typer
-import uvicorn
 
 from dev.app import create_development_app
 from dev.databases import (
@@ -16,8 +15,10 @@ from dev.databases import (
     create_temporary_database,
     get_development_database_url,
 )
+from dev.logs import configure_development_logs
 from dev.settings import DevelopmentSettings
 from murmo.core.migrations import upgrade_database
+from murmo.serving import serve_app
 
 
 def run_server(
@@ -28,6 +29,7 @@ def run_server(
         bool, typer.Option(help="Use a database and files that are removed on exit.")
     ] = False,
 ) -> None:
+    configure_development_logs()
     # uvicorn raises SIGTERM again after its shutdown, which by default would skip the clean-up.
     signal.signal(signal.SIGTERM, lambda _number, _frame: sys.exit(0))
     with ExitStack() as stack:
@@ -41,7 +43,8 @@ def run_server(
             create_missing_database(settings.database_url)
             upgrade_database(settings.database_url)
         app = create_development_app(settings, with_demo_data=demo_data)
-        uvicorn.run(app, host=host, port=port, access_log=False)
+        print(f"Serving on http://{host}:{port}", flush=True)
+        serve_app(app, host=host, port=port)
 
 
 if __name__ == "__main__":

@@ -10,12 +10,13 @@ from pydantic.json_schema import models_json_schema
 from starlette.types import ASGIApp
 
 from murmo import features, health
+from murmo.core.bodies import MAX_JSON_BODY_BYTES
 from murmo.core.dependencies import limit_address_rate
 from murmo.core.error_handling import BodyLimitErrorMiddleware, add_error_handlers
 from murmo.core.errors import ErrorResponse
+from murmo.core.request_log import RequestLogMiddleware
 from murmo.messages.schemas import SendVoiceRequest
 
-MAX_JSON_BODY_BYTES = 256 * 1024
 SCHEMA_REFERENCE_TEMPLATE = "#/components/schemas/{model}"
 
 
@@ -45,7 +46,7 @@ def create_extra_schemas() -> dict[str, Any]:
 class Api(FastAPI):
     def build_middleware_stack(self) -> ASGIApp:
         # FastAPI puts its body limit outside the middleware that `add_middleware` adds.
-        return BodyLimitErrorMiddleware(super().build_middleware_stack())
+        return RequestLogMiddleware(BodyLimitErrorMiddleware(super().build_middleware_stack()))
 
     def openapi(self) -> dict[str, Any]:
         document = super().openapi()

@@ -63,6 +63,7 @@ NEW_MESSAGE = {"conversationId": "{group_id}", "clientId": "{role}", "text": PRI
 
 ROUTES = {
     "GET /health": Rule(ANYONE),
+    "GET /ready": Rule(ANYONE),
     "GET /languages": Rule(ANYONE),
     "GET /avatars/{name}": Rule(ANYONE, "{avatar_path}", prepare=add_avatar),
     # Accounts

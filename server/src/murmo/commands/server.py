@@ -5,21 +5,28 @@ import json
 import signal
 from typing import Annotated
 
+import structlog
 import typer
-import uvicorn
 
 from murmo import features
 from murmo.api import create_api
 from murmo.commands.startup import (
     load_production_configuration,
-    open_production_context,
     require_database,
     require_valid_settings,
+    start_metrics_server,
 )
+from murmo.core.context import Context
+from murmo.core.logs import configure_production_logs
 from murmo.core.migrations import upgrade_database
 from murmo.core.settings import DatabaseSettings
 from murmo.core.worker import run_worker
 from murmo.main import create_app
+from murmo.runtime import create_context, open_context
+from murmo.serving import freeze_startup_objects, serve_app
+from murmo.sockets import create_socket_server
+
+logger = structlog.get_logger()
 
 app = typer.Typer()
 
@@ -30,21 +37,30 @@ def serve_api(
     port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
 ) -> None:
     """Serve the HTTP API and the socket endpoint."""
-    uvicorn.run(create_app(*load_production_configuration()), host=host, port=port)
+    configure_production_logs()
+    settings, services = load_production_configuration()
+    start_metrics_server(settings)
+    logger.info("server_starting", host=host, port=port)
+    serve_app(create_app(settings, services), host=host, port=port)
 
 
-async def work_until_signalled() -> None:
+async def work_until_signalled(context: Context) -> None:
     stop_requested = asyncio.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
-    async with open_production_context() as context, run_worker(context, features.SWEEPS):
+    async with open_context(context), run_worker(context, features.SWEEPS):
+        freeze_startup_objects()
+        logger.info("worker_started")
         await stop_requested.wait()
 
 
 @app.command("worker")
 def start_worker() -> None:
     """Run jobs and sweeps without serving requests."""
-    asyncio.run(work_until_signalled())
+    configure_production_logs()
+    settings, services = load_production_configuration(is_worker=True)
+    start_metrics_server(settings)
+    asyncio.run(work_until_signalled(create_context(settings, services, create_socket_server())))
 
 
 @app.command("migrate")

@@ -9,8 +9,10 @@ from uuid import UUID
 
 import procrastinate
 import structlog
+from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
+from murmo.core.concurrency import ConcurrencyLimit
 from murmo.core.events import EventPublisher, PayloadT, ServerEvent
 from murmo.core.files import FileStore
 from murmo.core.jobs import ArgumentsT, Job, Queue
@@ -43,7 +45,10 @@ class Context:
     events: EventPublisher
     files: FileStore
     job_queue: procrastinate.App
+    redis: Redis | None
     rate_limiter: RateLimiter
+    audio_conversions: ConcurrencyLimit
+    image_conversions: ConcurrencyLimit
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator["Transaction"]:

@@ -3,6 +3,8 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
+import procrastinate.exceptions
+import psycopg
 import sqlalchemy.exc
 import structlog
 from fastapi import FastAPI, Request
@@ -10,6 +12,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import ValidationError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from murmo.core.errors import (
@@ -23,7 +26,13 @@ from murmo.core.schemas import RequestT
 
 logger = structlog.get_logger()
 
-INFRASTRUCTURE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError, OSError)
+INFRASTRUCTURE_ERRORS = (
+    OSError,
+    procrastinate.exceptions.ConnectorException,
+    psycopg.OperationalError,
+    sqlalchemy.exc.OperationalError,
+    sqlalchemy.exc.TimeoutError,
+)
 CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.BODY_TOO_LARGE}
 
 
@@ -48,6 +57,8 @@ def convert_to_api_error(error: Exception) -> ApiError:
         return error
     if isinstance(error, RequestValidationError):
         return create_validation_error(error.errors())
+    if isinstance(error, ClientDisconnect):
+        return InvalidInputError("body: the connection closed before its end")
     logger.error("request_failed", exc_info=error)
     if isinstance(error, INFRASTRUCTURE_ERRORS):
         return UnavailableError("The database or file storage is unavailable. Retry later.")
@@ -73,8 +84,8 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    handled_types = (ApiError, HTTPException, RequestValidationError, *INFRASTRUCTURE_ERRORS)
-    for error_type in (*handled_types, Exception):
+    handled_types = (ApiError, ClientDisconnect, HTTPException, RequestValidationError)
+    for error_type in (*handled_types, *INFRASTRUCTURE_ERRORS, Exception):
         app.add_exception_handler(error_type, handle_error)
 
 

@@ -7,6 +7,7 @@ from uuid import UUID
 
 import socketio
 
+from murmo.core.relay import EventRelay, RelayedEvent
 from murmo.core.schemas import ResponseModel
 
 PayloadT = TypeVar("PayloadT", bound=ResponseModel)
@@ -23,8 +24,9 @@ def get_user_room(user_id: UUID) -> str:
 
 
 class EventPublisher:
-    def __init__(self, socket_server: socketio.AsyncServer) -> None:
+    def __init__(self, socket_server: socketio.AsyncServer, relay: EventRelay | None) -> None:
         self._socket_server = socket_server
+        self.relay = relay
 
     async def publish(
         self, event: ServerEvent[PayloadT], payload: PayloadT, *, to: Collection[UUID]
@@ -34,4 +36,11 @@ class EventPublisher:
         if not to:
             return
         rooms = [get_user_room(user_id) for user_id in to]
-        await self._socket_server.emit(event.name, payload.model_dump(mode="json"), to=rooms)
+        data = payload.model_dump(mode="json")
+        if self.relay is not None:
+            self.relay.enqueue(event.name, data, rooms)
+        await self._socket_server.emit(event.name, data, to=rooms)
+
+    async def deliver_relayed_event(self, event: RelayedEvent) -> None:
+        """Send another process's event to the sockets of this one."""
+        await self._socket_server.emit(event.name, event.payload, to=event.rooms)

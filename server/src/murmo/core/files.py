@@ -9,6 +9,11 @@ from typing import Protocol
 import aiofiles
 from fastapi.responses import FileResponse, Response
 
+from murmo.core.errors import NotFoundError
+
+KEY_PREFIXES = ("audio/", "avatars/")
+"""Other files in the directory or bucket are not ours, so they are never listed."""
+
 
 class FileStore(Protocol):
     """Stores immutable files under keys that the server generates, such as `audio/<id>.m4a`."""
@@ -35,10 +40,15 @@ class DirectoryFileStore:
         # No row refers to `key` until this returns, so a partial file is only an orphan.
         path = self._directory / key
         path.parent.mkdir(parents=True, exist_ok=True)
-        async with aiofiles.open(path, "wb") as file:
-            await file.write(content)
-            await file.flush()
-            await asyncio.to_thread(os.fsync, file.fileno())
+        try:
+            async with aiofiles.open(path, "wb") as file:
+                await file.write(content)
+                await file.flush()
+                await asyncio.to_thread(os.fsync, file.fileno())
+        except OSError:
+            # On a full disk, retries would otherwise use up each bit of space that is freed.
+            await self.delete(key)
+            raise
 
     async def read(self, key: str) -> bytes:
         async with aiofiles.open(self._directory / key, "rb") as file:
@@ -51,11 +61,17 @@ class DirectoryFileStore:
         def scan_directory() -> list[str]:
             return [
                 path.relative_to(self._directory).as_posix()
-                for path in self._directory.glob("*/*")
+                for prefix in KEY_PREFIXES
+                for path in self._directory.glob(f"{prefix}*")
                 if path.stat().st_mtime < modified_before.timestamp()
             ]
 
         return await asyncio.to_thread(scan_directory)
 
     async def create_response(self, key: str, *, media_type: str) -> Response:
-        return FileResponse(self._directory / key, media_type=media_type)
+        path = self._directory / key
+        try:
+            stat_result = await asyncio.to_thread(path.stat)
+        except FileNotFoundError as error:
+            raise NotFoundError("The file does not exist.") from error
+        return FileResponse(path, media_type=media_type, stat_result=stat_result)

@@ -1,8 +1,9 @@
 """Runs queued jobs and periodic sweeps."""
 
 import asyncio
+import time
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any, Generic
@@ -10,9 +11,11 @@ from typing import Any, Generic
 import procrastinate
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import text
 
 from murmo.core.context import Context, get_system_time
 from murmo.core.jobs import ArgumentsT, Job, Queue
+from murmo.core.metrics import JOB_SECONDS, WAITING_JOBS
 
 logger = structlog.get_logger()
 
@@ -28,6 +31,18 @@ MAX_JOB_DURATION = timedelta(minutes=10)
 RESTART_DELAY_SECONDS = 1
 SHUTDOWN_TIMEOUT_SECONDS = 5
 RETRY_STRATEGY = procrastinate.RetryStrategy(max_attempts=5, linear_wait=2)
+QUEUE_MEASUREMENT_INTERVAL = timedelta(seconds=15)
+
+OVERDUE_JOBS_QUERY = text("""
+    SELECT job.id
+    FROM procrastinate_jobs job JOIN procrastinate_events event ON event.job_id = job.id
+    WHERE job.status = 'doing' AND event.type = 'started'
+    GROUP BY job.id
+    HAVING max(event.at) < now() - :max_duration
+""")
+WAITING_JOBS_QUERY = text(
+    "SELECT queue_name, count(*) FROM procrastinate_jobs WHERE status = 'todo' GROUP BY queue_name"
+)
 
 
 @dataclass(frozen=True)
@@ -45,13 +60,18 @@ class Sweep:
 
 
 def create_job_queue(database_url: str) -> procrastinate.App:
-    connector = procrastinate.PsycopgConnector(conninfo=database_url, min_size=1, max_size=6)
+    connector = procrastinate.PsycopgConnector(conninfo=database_url, min_size=1, max_size=4)
     return procrastinate.App(connector=connector)
 
 
 def register_job_handler(context: Context, handler: JobHandler[Any]) -> None:
     async def run_job(**arguments: Any) -> None:
-        await handler.handle(context, handler.job.arguments_type.model_validate(arguments))
+        start_time, result = time.perf_counter(), "failed"
+        try:
+            await handler.handle(context, handler.job.arguments_type.model_validate(arguments))
+            result = "ok"
+        finally:
+            JOB_SECONDS.labels(handler.job.name, result).observe(time.perf_counter() - start_time)
 
     context.job_queue.task(name=handler.job.name, retry=RETRY_STRATEGY)(run_job)
 
@@ -78,23 +98,46 @@ async def consume_queue(context: Context, queue: Queue) -> None:
 async def retry_stalled_jobs(context: Context) -> None:
     """Requeue the jobs of a killed worker, and those whose status update was lost."""
     manager = context.job_queue.job_manager
-    stalled_jobs = [
-        *await manager.get_stalled_jobs(seconds_since_heartbeat=STALLED_WORKER_SECONDS),
-        *await manager.get_stalled_jobs(nb_seconds=int(MAX_JOB_DURATION.total_seconds())),
-    ]
-    for job in {job.id: job for job in stalled_jobs}.values():
-        await manager.retry_job(job)
+    orphaned_jobs = await manager.get_stalled_jobs(seconds_since_heartbeat=STALLED_WORKER_SECONDS)
+    async with context.engine.connect() as connection:
+        overdue_ids = await connection.scalars(
+            OVERDUE_JOBS_QUERY, {"max_duration": MAX_JOB_DURATION}
+        )
+    for job_id in {*overdue_ids, *(job.id for job in orphaned_jobs)}:
+        await manager.retry_job_by_id_async(job_id, retry_at=get_system_time())
+
+
+async def measure_queues(context: Context) -> None:
+    async with context.engine.connect() as connection:
+        counts = dict((await connection.execute(WAITING_JOBS_QUERY)).all())
+    for queue in Queue:
+        WAITING_JOBS.labels(queue).set(counts.get(queue, 0))
+
+
+QUEUE_SWEEPS = [
+    Sweep(retry_stalled_jobs, timedelta(seconds=HEARTBEAT_SECONDS)),
+    Sweep(measure_queues, QUEUE_MEASUREMENT_INTERVAL),
+]
+
+
+async def run_sweep(context: Context, sweep: Sweep) -> None:
+    # At shutdown, APScheduler cancels running sweeps and would log each one as a failure.
+    with suppress(asyncio.CancelledError):
+        try:
+            await sweep.run(context)
+        except Exception:
+            logger.exception("sweep_failed", sweep=sweep.run.__name__)
 
 
 @asynccontextmanager
 async def run_worker(context: Context, sweeps: Sequence[Sweep]) -> AsyncIterator[None]:
     await context.services.inference.start()
     scheduler = AsyncIOScheduler(job_defaults={"misfire_grace_time": None, "coalesce": True})
-    for sweep in [*sweeps, Sweep(retry_stalled_jobs, timedelta(seconds=HEARTBEAT_SECONDS))]:
+    for sweep in [*sweeps, *QUEUE_SWEEPS]:
         scheduler.add_job(
-            sweep.run,
+            run_sweep,
             "interval",
-            args=[context],
+            args=[context, sweep],
             seconds=sweep.interval.total_seconds(),
             next_run_time=get_system_time(),
         )

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query, Request, Response
 from starlette.datastructures import UploadFile
 
 from murmo.accounts.dependencies import CurrentCaller
+from murmo.core.bodies import read_json_body
 from murmo.core.dependencies import CurrentContext, CurrentTransaction
 from murmo.core.error_handling import parse_request
 from murmo.core.errors import InvalidInputError
@@ -53,16 +54,19 @@ async def send_message(
 ) -> MessageResponse:
     """Send text as JSON, or a recording as multipart. Repeating a `clientId` sends nothing new."""
     if not request.headers.get("content-type", "").startswith("multipart/form-data"):
-        text_request = parse_request(SendTextRequest, await request.body())
+        text_request = parse_request(SendTextRequest, await read_json_body(request))
         return await sending.send_text(context, text_request, sender_id=caller.account_id)
+    rate = context.settings.rate_limits.uploads_per_account
+    await context.rate_limiter.consume(rate, key=f"uploads:{caller.account_id}")
     async with request.form(max_files=1, max_fields=10) as form:
         voice_request = parse_request(SendVoiceRequest, dict(form))
         audio = form.get("audio")
         if not isinstance(audio, UploadFile):
             raise InvalidInputError("audio: must be a file")
-        return await sending.send_voice(
-            context, voice_request, audio.file, sender_id=caller.account_id
-        )
+        async with context.audio_conversions.acquire():
+            return await sending.send_voice(
+                context, voice_request, audio.file, sender_id=caller.account_id
+            )
 
 
 @router.get("/conversations/{id}/messages")

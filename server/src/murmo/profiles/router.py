@@ -72,12 +72,16 @@ async def check_handle(
 async def upload_avatar(
     caller: CurrentCaller, transaction: CurrentTransaction, request: Request
 ) -> ProfileResponse:
+    context = transaction.context
+    rate = context.settings.rate_limits.uploads_per_account
+    await context.rate_limiter.consume(rate, key=f"uploads:{caller.account_id}")
     # An UploadFile parameter would read the body before the caller is authenticated.
     async with request.form(max_files=1, max_fields=1) as form:
         image = form.get("image")
         if not isinstance(image, UploadFile):
             raise InvalidInputError("image: must be a file in a multipart body")
-        avatar = await create_avatar(image.file)
+        async with context.image_conversions.acquire():
+            avatar = await create_avatar(image.file)
     profile = await service.set_avatar(transaction, caller.account_id, avatar)
     return ProfileResponse.model_validate(profile)
 
