@@ -14,6 +14,7 @@ from murmo.core.bodies import MAX_JSON_BODY_BYTES
 from murmo.core.dependencies import limit_address_rate
 from murmo.core.error_handling import BodyLimitErrorMiddleware, add_error_handlers
 from murmo.core.errors import ErrorResponse
+from murmo.core.push import PushNotification
 from murmo.core.request_log import RequestLogMiddleware
 from murmo.messages.schemas import SendVoiceRequest
 
@@ -34,6 +35,7 @@ def create_extra_schemas() -> dict[str, Any]:
     _, document = models_json_schema(
         [
             (SendVoiceRequest, "validation"),
+            (PushNotification, "serialization"),
             (create_event_map("ClientEvents", requests), "validation"),
             (create_event_map("ClientAcknowledgements", acknowledgements), "serialization"),
             (create_event_map("ServerEvents", payloads), "serialization"),

@@ -58,4 +58,6 @@ async def open_context(context: Context) -> AsyncIterator[None]:
             await stack.enter_async_context(context.events.relay.run_publisher())
         await stack.enter_async_context(context.job_queue.open_async())
         stack.push_async_callback(context.services.inference.stop)
+        if context.services.push_sender is not None:
+            stack.push_async_callback(context.services.push_sender.close)
         yield

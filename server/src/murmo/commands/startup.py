@@ -16,6 +16,7 @@ from murmo.core.migrations import has_pending_migrations
 from murmo.core.redis_client import TIMEOUT_SECONDS
 from murmo.core.settings import Settings
 from murmo.engines.process_inference import ProcessInference
+from murmo.notifications.gateway import PushSettings, create_push_sender
 
 
 def describe_problem(settings_type: type[BaseSettings], problem: ErrorDetails) -> str:
@@ -65,7 +66,7 @@ def start_metrics_server(settings: Settings) -> None:
 
 
 def load_production_configuration(*, is_worker: bool = False) -> tuple[Settings, Services]:
-    require_valid_settings(Settings, MailSettings)
+    require_valid_settings(Settings, MailSettings, PushSettings)
     settings = Settings()
     if settings.redis_url is not None:
         require_redis(settings.redis_url)
@@ -75,4 +76,8 @@ def load_production_configuration(*, is_worker: bool = False) -> tuple[Settings,
     if has_pending_migrations(settings.database_url):
         sys.exit("The database at DATABASE_URL is not at the newest revision. Run `murmo migrate`.")
     inference = ProcessInference(settings.model_directory, settings.engine_process_count)
-    return settings, Services(mailer=SmtpMailer(MailSettings()), inference=inference)
+    return settings, Services(
+        mailer=SmtpMailer(MailSettings()),
+        inference=inference,
+        push_sender=create_push_sender(PushSettings()),
+    )

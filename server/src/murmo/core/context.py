@@ -17,6 +17,7 @@ from murmo.core.events import EventPublisher, PayloadT, ServerEvent
 from murmo.core.files import FileStore
 from murmo.core.jobs import ArgumentsT, Job, Queue
 from murmo.core.mail import Mailer
+from murmo.core.push import PushSender
 from murmo.core.rate_limits import RateLimiter
 from murmo.core.settings import Settings
 from murmo.engines.inference import Inference
@@ -35,6 +36,7 @@ class Services:
     mailer: Mailer
     inference: Inference
     get_time: Callable[[], datetime] = get_system_time
+    push_sender: PushSender | None = None
 
 
 @dataclass(frozen=True)

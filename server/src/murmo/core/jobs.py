@@ -23,6 +23,7 @@ class Queue(StrEnum):
     HISTORY = auto()
     SHORT_AUDIO = auto()
     LONG_AUDIO = auto()
+    PUSH = auto()
 
 
 @dataclass(frozen=True)
