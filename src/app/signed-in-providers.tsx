@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ConversationsProvider } from '@/features/conversations';
+import { useEditionUpdates } from '@/features/editions';
 import { usePeopleUpdates } from '@/features/friends';
 import { MessagesProvider } from '@/features/messages';
 import { useBlockUpdates } from '@/features/moderation';
@@ -17,6 +18,7 @@ export function SignedInProviders({ children }: { children: ReactNode }) {
   useTimeZoneSync();
   useBlockUpdates();
   usePeopleUpdates();
+  useEditionUpdates();
 
   return (
     <MessagesProvider>

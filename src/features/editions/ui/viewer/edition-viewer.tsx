@@ -1,0 +1,112 @@
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  interpolateColor,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import {
+  Carousel,
+  type CarouselAnimation,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Message } from '@/features/messages';
+import { playHaptic } from '@/shared/lib/haptics';
+import { spacing, useTheme } from '@/shared/theme';
+import { IconButton, Text } from '@/shared/ui';
+
+import { useWeekDates } from '../../hooks/use-edition-text';
+import { useMarkOpened } from '../../hooks/use-editions';
+import { getPalette } from '../../lib/palette';
+import { ProgressBars } from './progress-bars';
+import type { SlideProps } from './slide-context';
+import { SlideFrame } from './slide-frame';
+import { SLIDES } from './slides';
+
+const SLIDE_INDEXES = SLIDES.map((_, index) => index);
+const TRANSITION: CarouselAnimation = {
+  type: 'timing',
+  duration: 360,
+  easing: Easing.out(Easing.cubic),
+};
+/** Larger than a waveform's scrub offset. A vertical drag scrolls the slide instead. */
+const SWIPE_OFFSET: [number, number] = [-12, 12];
+
+export function EditionViewer({ edition, onOpenMessage, onClose }: SlideProps) {
+  const { t } = useTranslation(['editions', 'common']);
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const dates = useWeekDates(edition);
+  const carousel = useRef<CarouselRef>(null);
+  const progress = useSharedValue(0);
+  useMarkOpened(edition);
+
+  const backgrounds = SLIDES.map(({ pastel }) => getPalette(pastel, theme).background);
+  const backgroundStyle = useAnimatedStyle(() => ({
+    backgroundColor: interpolateColor(progress.get(), SLIDE_INDEXES, backgrounds),
+  }));
+
+  const configureGesture = useCallback((gesture: CarouselPanGesture) => {
+    gesture.activeOffsetX(SWIPE_OFFSET).failOffsetY(SWIPE_OFFSET);
+  }, []);
+
+  function showSlide(index: number) {
+    if (SLIDE_INDEXES.includes(index)) carousel.current?.scrollTo({ index });
+  }
+
+  function openMessage(message: Message) {
+    onOpenMessage(message);
+  }
+
+  return (
+    <Animated.View style={[styles.viewer, { paddingTop: insets.top }, backgroundStyle]}>
+      <ProgressBars progress={progress} onSelect={showSlide} />
+      <View style={styles.header}>
+        <Text weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>
+          {t('viewerTitle', { dates })}
+        </Text>
+        <IconButton icon={X} label={t('common:close')} onPress={onClose} />
+      </View>
+      <Carousel
+        ref={carousel}
+        data={SLIDES}
+        loop={false}
+        progress={progress}
+        animation={TRANSITION}
+        style={styles.carousel}
+        onConfigurePanGesture={configureGesture}
+        onSnapToItem={() => playHaptic('selection')}
+        renderItem={({ item: { pastel, Content }, index }) => (
+          <SlideFrame
+            index={index}
+            progress={progress}
+            pastel={pastel}
+            onStep={(step) => showSlide(index + step)}
+          >
+            <Content edition={edition} onOpenMessage={openMessage} onClose={onClose} />
+          </SlideFrame>
+        )}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingRight: spacing.screen,
+    paddingBottom: 6,
+    paddingLeft: 20,
+  },
+  title: { flex: 1 },
+  carousel: { flex: 1 },
+});
