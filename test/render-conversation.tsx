@@ -6,6 +6,7 @@ import { SignedInProviders } from '@/app/signed-in-providers';
 import { ConversationPage } from '@/pages/conversation/conversation-page';
 import type { Schemas } from '@/shared/api';
 import type { StackParamList } from '@/shared/navigation';
+import type { Account } from '@/shared/session';
 
 import { buildProfile, buildUser, CONVERSATION_ID, OWN_ID } from './builders';
 import { createFakeAudioPlayer, createFakeSpeech } from './fake-audio-services';
@@ -22,7 +23,13 @@ export function flushUpdates(): Promise<void> {
   return act(() => new Promise<void>((resolve) => setTimeout(resolve, SETTLE_MS)));
 }
 
-/** Opens a conversation whose `messages` have all been read. */
+async function waitUntilLoaded({ queryClient }: Account): Promise<void> {
+  await flushUpdates();
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await flushUpdates();
+}
+
+/** Starts the app, then opens a conversation of read `messages`. `requests` omits the start. */
 export async function renderConversation(
   messages: Partial<Schemas['MessageResponse']>[],
   routes: Routes = {},
@@ -47,7 +54,14 @@ export async function renderConversation(
   const audioPlayer = createFakeAudioPlayer();
   const speech = createFakeSpeech();
 
-  renderWithProviders(
+  renderWithProviders(<SignedInProviders>{null}</SignedInProviders>, {
+    account,
+    services: { audioPlayer, speech },
+  });
+  await waitUntilLoaded(account);
+  context.requests.length = 0;
+
+  screen.rerender(
     <SignedInProviders>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen
@@ -57,11 +71,8 @@ export async function renderConversation(
         />
       </Stack.Navigator>
     </SignedInProviders>,
-    { account, services: { audioPlayer, speech } },
   );
-  await flushUpdates();
-  await waitFor(() => expect(account.queryClient.isFetching()).toBe(0));
-  await flushUpdates();
+  await waitUntilLoaded(account);
   return { ...context, server, audioPlayer, speech };
 }
 

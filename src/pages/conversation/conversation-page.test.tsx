@@ -29,6 +29,10 @@ const getReadSequences = (socket) =>
     .filter(({ event }) => event === 'conversation:read')
     .map(({ payload }) => payload.sequence);
 
+function runAction(text, actionName) {
+  fireEvent(screen.getByText(text), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
 async function pressButton(name) {
   fireEvent.press(getButton(name));
   await flushUpdates();
@@ -62,6 +66,17 @@ describe('transcripts', () => {
     expect(screen.getByRole('progressbar', { name: 'Transcribing' })).toBeOnTheScreen();
   });
 
+  test('an unsaved correction survives closing its sheet and choosing Keep editing', async () => {
+    await renderConversation([{ ...VOICE, senderId: OWN_ID, transcript: 'The train' }]);
+    runAction('The train', 'Correct transcript');
+    fireEvent.changeText(screen.getByLabelText('Transcript'), 'The tram');
+
+    act(() => void screen.getByLabelText('Correct transcript').props.onAccessibilityEscape());
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Transcript')).toHaveDisplayValue('The tram');
+  });
+
   test('a long transcript expands', async () => {
     const transcript = 'word '.repeat(100).trim();
     await renderConversation([{ ...VOICE, transcript }]);
@@ -88,6 +103,29 @@ describe('bubbles', () => {
     await pressButton('Read aloud');
 
     expect(speech.current).toMatchObject({ text: 'Buenos días', language: 'es' });
+  });
+
+  test('playback continues with the next voice message that has audio', async () => {
+    const synthesized = (transcript) => ({
+      ...VOICE,
+      audioUrl: null,
+      synthesized: true,
+      transcript,
+    });
+    const deleted = { ...synthesized(null), deletedAt: '2027-01-05T09:00:00Z' };
+    const { speech } = await renderConversation([
+      synthesized('First'),
+      {},
+      deleted,
+      synthesized('Second'),
+    ]);
+    fireEvent.press(screen.getAllByRole('button', { name: 'Play voice message' }).at(-1));
+    await flushUpdates();
+
+    act(() => speech.current.onEnd('finished'));
+    await flushUpdates();
+
+    expect(speech.current).toMatchObject({ text: 'Second' });
   });
 
   test('a link opens', async () => {
@@ -170,9 +208,7 @@ describe('accessibility actions', () => {
   test('Reply works without the swipe', async () => {
     await renderConversation([{}]);
 
-    fireEvent(screen.getByText('Message 1'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'Reply' },
-    });
+    runAction('Message 1', 'Reply');
 
     expect(await screen.findByText('Replying to Lucía')).toBeOnTheScreen();
   });
@@ -199,6 +235,32 @@ describe('read position', () => {
     await flushUpdates();
 
     expect(getReadSequences(socket)).toEqual([2]);
+  });
+});
+
+describe('Catch me up', () => {
+  async function missMessages(count) {
+    const { server, services } = await renderConversation([{}]);
+    act(() => services.network.setOnline(false));
+    await receiveMessages(server, count);
+    act(() => services.network.setOnline(true));
+    await flushUpdates();
+  }
+
+  test('appears when a reconnect brings 20 unread messages', async () => {
+    await missMessages(20);
+
+    expect(
+      await screen.findByRole('button', { name: 'Catch me up, 20 unread messages' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('stays after the messages are read', async () => {
+    await missMessages(20);
+
+    await showRows(21);
+
+    expect(getButton('Catch me up, 20 unread messages')).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import Volume from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { PlayingIndicator } from '@/features/playback';
 import { useDateFormatter } from '@/shared/lib/use-date-formatter';
@@ -11,10 +11,20 @@ import type { MessageReader } from '../hooks/use-message-reader';
 
 const SPEAKER_SIZE = 15;
 
-type BubbleDetailsProps = { createdAt: string; reader: MessageReader; deliveryMark?: ReactNode };
+type BubbleDetailsProps = {
+  createdAt: string;
+  reader: MessageReader;
+  deliveryMark?: ReactNode;
+  accessibilityProps?: AccessibilityProps;
+};
 
 /** The speaker button, the time and the delivery mark, at the trailing edge of a bubble. */
-export function BubbleDetails({ createdAt, reader, deliveryMark }: BubbleDetailsProps) {
+export function BubbleDetails({
+  createdAt,
+  reader,
+  deliveryMark,
+  accessibilityProps,
+}: BubbleDetailsProps) {
   const { t } = useTranslation('messages');
   const { formatTime } = useDateFormatter();
   return (
@@ -33,7 +43,7 @@ export function BubbleDetails({ createdAt, reader, deliveryMark }: BubbleDetails
           )}
         </PressableScale>
       )}
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText" {...accessibilityProps}>
         {formatTime(createdAt)}
       </Text>
       {deliveryMark}

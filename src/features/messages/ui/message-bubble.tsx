@@ -50,6 +50,8 @@ export function MessageBubble(props: MessageBubbleProps) {
       createdAt={message.createdAt}
       reader={reader}
       deliveryMark={props.deliveryMark}
+      // A recording in the outbox has no text that could carry the actions.
+      accessibilityProps={fileName ? accessibilityProps : undefined}
     />
   );
 

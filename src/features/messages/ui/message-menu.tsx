@@ -6,6 +6,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -44,6 +45,9 @@ export function MessageMenu({ onClose, ...content }: MessageMenuContent & { onCl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingTop = insets.top + spacing.row;
+  const indent = isOwn ? 0 : frame.x - spacing.screen;
+  const maxBubbleWidth = useWindowDimensions().width - 2 * spacing.screen - indent;
+  const bubbleWidth = Math.min(Math.ceil(frame.width), maxBubbleWidth);
   const barHeight = onToggleReaction ? REACTION_BAR_HEIGHT + spacing.row : 0;
 
   useEffect(() => {
@@ -99,20 +103,10 @@ export function MessageMenu({ onClose, ...content }: MessageMenuContent & { onCl
           ))}
         </View>
       )}
-      <View
-        aria-hidden
-        style={[
-          styles.bubble,
-          { width: Math.ceil(frame.width) },
-          !isOwn && { marginLeft: frame.x - spacing.screen },
-        ]}
-      >
+      <View aria-hidden style={[styles.bubble, { width: bubbleWidth, marginLeft: indent }]}>
         {bubble}
       </View>
-      <ScrollView
-        bounces={false}
-        style={[styles.actions, !isOwn && { marginLeft: frame.x - spacing.screen }]}
-      >
+      <ScrollView bounces={false} style={[styles.actions, { marginLeft: indent }]}>
         {actions.map(({ label, icon, isDestructive, onPress }) => (
           <PressableScale
             key={label}

@@ -7,7 +7,6 @@ import type { SummaryRange } from '@/features/summaries';
 /** One sender's messages form a group of bubbles while they are at most this far apart. */
 const MAX_GROUP_GAP_MS = 5 * 60_000;
 
-/** The messages that were unread when the page opened. */
 export interface UnreadRange extends SummaryRange {
   count: number;
 }

@@ -18,6 +18,8 @@ import { findTargetIndex, useScrollTarget } from './use-scroll-target';
 
 /** Within this distance of the latest message, the list follows new messages. */
 const FOLLOW_DISTANCE = 60;
+/** With more unread messages, as after a reconnect, following would scroll past unseen ones. */
+const MAX_FOLLOWED_COUNT = 5;
 const ROWS_PER_SCREEN = 14;
 /** A row is visible when all of it shows, or when it covers this share of the list. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
@@ -48,6 +50,7 @@ export function MessageList({ conversation, items, messageWindow, topInset }: Me
     target,
   });
   useReadPosition(conversation.id, isReached ? visibleItems : []);
+  const followsNewMessages = !hasNewer && unreadCount <= MAX_FOLLOWED_COUNT;
   const highlightedSequence = isReached && target.type === 'message' ? target.sequence : null;
 
   const handleViewableItems = useCallback(
@@ -105,7 +108,7 @@ export function MessageList({ conversation, items, messageWindow, topInset }: Me
         style={!isRevealed && styles.hidden}
         maintainVisibleContentPosition={{
           minIndexForVisible: 0,
-          autoscrollToTopThreshold: hasNewer ? undefined : FOLLOW_DISTANCE,
+          autoscrollToTopThreshold: followsNewMessages ? FOLLOW_DISTANCE : undefined,
         }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

@@ -7,15 +7,9 @@ import { useErrorToast } from '@/shared/ui';
 
 import type { UnreadRange } from './list-items';
 import type { ScrollTarget } from './use-scroll-target';
+import { useUnreadRange } from './use-unread-range';
 
 export type MessageWindow = ReturnType<typeof useMessageWindow>;
-
-function getUnreadRange(conversation: Conversation): UnreadRange | null {
-  const { unreadCount, lastReadSequence, firstSequence, lastSequence } = conversation;
-  if (unreadCount === 0) return null;
-  const afterSequence = Math.max(lastReadSequence, firstSequence - 1);
-  return { afterSequence, toSequence: lastSequence, count: unreadCount };
-}
 
 /** Returns the first unread sequence if the newest page, which is cached, does not reach it. */
 function getDistantUnreadSequence(range: UnreadRange | null): number | undefined {
@@ -36,7 +30,7 @@ function getInitialTarget(range: UnreadRange | null, sequence?: number): ScrollT
 export function useMessageWindow(conversation: Conversation, route: { sequence?: number }) {
   const isOnline = useIsOnline();
   const showError = useErrorToast();
-  const [unreadRange] = useState(() => getUnreadRange(conversation));
+  const unreadRange = useUnreadRange(conversation);
   const timeline = useTimeline(
     conversation.id,
     route.sequence ?? (isOnline ? getDistantUnreadSequence(unreadRange) : undefined),
