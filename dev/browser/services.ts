@@ -6,6 +6,7 @@ import { createBrowserDataServices } from './data-services';
 import { createBrowserFiles } from './files';
 import { createBrowserMicrophone } from './microphone';
 import { createBrowserPhotos } from './photos';
+import { createBrowserPush } from './push';
 import { createBrowserSharing } from './sharing';
 import { createBrowserSpeech } from './speech';
 
@@ -17,6 +18,7 @@ export function createBrowserServices(serverUrl: string): Services {
     files: createBrowserFiles(),
     microphone: createBrowserMicrophone(),
     photos: createBrowserPhotos(),
+    push: createBrowserPush(),
     sharing: createBrowserSharing(),
     speech: createBrowserSpeech(),
   };

@@ -1,4 +1,4 @@
-export { ConversationsProvider } from './hooks/conversations-provider';
+export { ConversationsProvider, useConversationSync } from './hooks/conversations-provider';
 export {
   useAddMember,
   useCreateGroup,

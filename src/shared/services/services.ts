@@ -4,6 +4,7 @@ import type { DataServices } from './data-services';
 import type { FileService } from './files';
 import type { MicrophoneService } from './microphone';
 import type { PhotoService } from './photos';
+import type { PushService } from './push';
 import type { SharingService } from './sharing';
 import type { SpeechService } from './speech';
 
@@ -14,6 +15,8 @@ export interface Services extends DataServices {
   files: FileService;
   microphone: MicrophoneService;
   photos: PhotoService;
+  /** Absent unless the operator has connected a push network. */
+  push?: PushService;
   sharing: SharingService;
   speech: SpeechService;
 }
