@@ -25,6 +25,7 @@ def run_server(
     host: Annotated[str, typer.Option(envvar="HOST")] = "127.0.0.1",
     port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
     demo_data: Annotated[bool, typer.Option(help="Seed the demo people once.")] = True,
+    push: Annotated[bool, typer.Option(help="Record push notifications at /dev/push.")] = False,
     temporary_database: Annotated[
         bool, typer.Option(help="Use a database and files that are removed on exit.")
     ] = False,
@@ -42,7 +43,7 @@ def run_server(
             settings = DevelopmentSettings(database_url=get_development_database_url())
             create_missing_database(settings.database_url)
             upgrade_database(settings.database_url)
-        app = create_development_app(settings, with_demo_data=demo_data)
+        app = create_development_app(settings, with_demo_data=demo_data, with_push=push)
         print(f"Serving on http://{host}:{port}", flush=True)
         serve_app(app, host=host, port=port)
 

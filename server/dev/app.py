@@ -12,6 +12,7 @@ from dev.demo_data import print_test_logins, seed_demo_data
 from dev.mailbox import Mailbox
 from dev.model_setup import prepare_models
 from dev.phrasebook import PhrasebookInference
+from dev.push_recorder import PushRecorder
 from dev.router import create_development_router
 from murmo.core.context import Context, Services
 from murmo.core.settings import Settings
@@ -20,12 +21,18 @@ from murmo.main import create_app
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 
 
-def create_development_app(settings: Settings, *, with_demo_data: bool = False) -> FastAPI:
-    mailbox, clock = Mailbox(), AdjustableClock()
+def create_development_app(
+    settings: Settings, *, with_demo_data: bool = False, with_push: bool = False
+) -> FastAPI:
+    mailbox, clock, push_recorder = Mailbox(), AdjustableClock(), PushRecorder()
     inference = PhrasebookInference(settings.model_directory, settings.engine_process_count)
-    app = create_app(
-        settings, Services(mailer=mailbox, inference=inference, get_time=clock.get_time)
+    services = Services(
+        mailer=mailbox,
+        inference=inference,
+        get_time=clock.get_time,
+        push_sender=push_recorder if with_push else None,
     )
+    app = create_app(settings, services)
     context: Context = app.state.context
 
     @asynccontextmanager
@@ -39,7 +46,7 @@ def create_development_app(settings: Settings, *, with_demo_data: bool = False) 
                 stack.callback(asyncio.create_task(prepare_models(context, inference)).cancel)
             yield
 
-    app.include_router(create_development_router(mailbox, clock))
+    app.include_router(create_development_router(mailbox, clock, push_recorder))
     app.include_router(APIRouter(lifespan=prepare_data))
     # The browser preview is served from another port. The phone app needs no CORS.
     app.add_middleware(

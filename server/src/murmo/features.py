@@ -28,6 +28,8 @@ from murmo.messages import socket_handlers as message_handlers
 from murmo.messages import tasks as message_tasks
 from murmo.moderation import events as moderation_events
 from murmo.moderation import router as moderation_routes
+from murmo.notifications import router as notification_routes
+from murmo.notifications import tasks as notification_tasks
 from murmo.profiles import events as profile_events
 from murmo.profiles import router as profile_routes
 from murmo.search import router as search_routes
@@ -43,6 +45,7 @@ ROUTERS: list[APIRouter] = [
     search_routes.router,
     summary_routes.router,
     edition_routes.router,
+    notification_routes.router,
     call_routes.router,
 ]
 
@@ -74,6 +77,7 @@ SOCKET_HANDLERS: list[SocketHandler[Any]] = [
 
 JOB_HANDLERS: list[JobHandler[Any]] = [
     *message_tasks.JOB_HANDLERS,
+    *notification_tasks.JOB_HANDLERS,
 ]
 
 SWEEPS: list[Sweep] = [

@@ -138,6 +138,8 @@ ROUTES = {
     ),
     "GET /search": Rule(SIGNED_IN, f"/search?q={PRIVATE_WORD}"),
     "POST /conversations/{id}/summary": Rule(MEMBERS, f"{GROUP}/summary", prepare=add_history),
+    # Notifications
+    "PUT /push-token": Rule(SIGNED_IN, body={"token": "{role}"}),
     # Editions
     "GET /editions": Rule(SIGNED_IN, prepare=add_editions),
     "PUT /editions/{id}/opened": Rule(

@@ -97,9 +97,14 @@ class Server:
 
 
 @asynccontextmanager
-async def start_server(*, inference, mailer=None, **settings):
+async def start_server(*, inference, mailer=None, push_sender=None, **settings):
     clock = AdjustableClock()
-    services = Services(mailer=mailer or Mailbox(), inference=inference, get_time=clock.get_time)
+    services = Services(
+        mailer=mailer or Mailbox(),
+        inference=inference,
+        get_time=clock.get_time,
+        push_sender=push_sender,
+    )
     app = create_app(DevelopmentSettings(**settings), services)
     async with serve_on_free_port(app) as url, httpx.AsyncClient(base_url=url, timeout=60) as http:
         server = Server(app, url, http, clock)

@@ -12,6 +12,12 @@ from murmo.conversations.locking import LockedConversation
 from murmo.conversations.models import Membership
 from murmo.core.context import Transaction
 from murmo.moderation.queries import has_block_between
+from murmo.notifications.jobs import (
+    NOTIFY_MISSED_CALL,
+    NOTIFY_RING,
+    CallArguments,
+    queue_notification,
+)
 from murmo.profiles.models import Profile
 
 
@@ -19,6 +25,9 @@ async def announce_ring(
     transaction: Transaction, conversation: LockedConversation, call: Call, user_ids: Sequence[UUID]
 ) -> None:
     transaction.emit(CALL_RING, await create_ring(transaction, call), to=user_ids)
+    if user_ids:
+        arguments = CallArguments(call_id=call.id, user_ids=list(user_ids))
+        await queue_notification(transaction, NOTIFY_RING, arguments)
 
 
 async def mark_missed(
@@ -30,6 +39,9 @@ async def mark_missed(
 ) -> None:
     for participant in participants:
         participant.state = state
+    if participants:
+        arguments = CallArguments(call_id=call.id, user_ids=[row.user_id for row in participants])
+        await queue_notification(transaction, NOTIFY_MISSED_CALL, arguments)
 
 
 async def ring_members(

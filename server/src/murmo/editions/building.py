@@ -1,4 +1,4 @@
-"""Builds one week's Editions for a batch of users."""
+"""Builds one week's Editions for a batch of users, and updates their emotions."""
 
 from collections import Counter, defaultdict
 from collections.abc import Collection, Sequence
@@ -14,6 +14,9 @@ from murmo.editions.models import Edition, EditionSchedule
 from murmo.editions.schemas import EditionEvent
 from murmo.editions.weeks import DAYS_PER_WEEK, Week
 from murmo.engines.emotion import Emotion
+from murmo.messages.models import Message
+from murmo.notifications.jobs import NOTIFY_EDITIONS, EditionArguments, queue_notification
+from murmo.profiles.models import Profile
 
 Rows = Sequence[Row[*tuple[Any, ...]]]
 
@@ -97,16 +100,49 @@ async def build_editions(transaction: Transaction, user_ids: Collection[UUID], w
     The schedule rows are locked and advanced in the same transaction, so each Edition is built
     exactly once however many processes run this.
     """
+    # Account deletion locks the profile before its schedule, so this keeps the same order.
+    locked_ids = await transaction.session.scalars(
+        select(Profile.id)
+        .where(Profile.id.in_(user_ids))
+        .with_for_update(read=True, key_share=True, skip_locked=True)
+    )
     result = await transaction.session.scalars(
         select(EditionSchedule)
-        .where(EditionSchedule.user_id.in_(user_ids), EditionSchedule.week_start == week.start)
+        .where(EditionSchedule.user_id.in_(locked_ids.all()))
+        .where(EditionSchedule.week_start == week.start)
         .with_for_update(skip_locked=True)
     )
     schedules = result.all()
-    for edition in await create_editions(transaction, schedules, week):
+    editions = await create_editions(transaction, schedules, week)
+    for edition in editions:
         transaction.session.add(edition)
         transaction.emit(EDITION_NEW, EditionEvent(edition_id=edition.id), to=[edition.user_id])
+    if editions:
+        arguments = EditionArguments(edition_ids=[edition.id for edition in editions])
+        await queue_notification(transaction, NOTIFY_EDITIONS, arguments)
     for schedule in schedules:
         schedule.week_start = week.get_day(DAYS_PER_WEEK)
         schedule.starts_at = week.ends_at
     return len(schedules)
+
+
+async def recompute_edition_emotions(transaction: Transaction, message: Message) -> None:
+    """Update the sender's Edition that covers `message`, after its emotion changed or was erased."""
+    edition = await transaction.session.scalar(
+        select(Edition)
+        .where(
+            Edition.user_id == message.sender_id,
+            Edition.starts_at <= message.created_at,
+            Edition.ends_at > message.created_at,
+        )
+        .with_for_update()
+    )
+    if edition is None:
+        return
+    sender = await transaction.session.get_one(Profile, message.sender_id)
+    week = Week(edition.week_start, sender.time_zone)
+    statement = statistics.select_own_emotions(statistics.select_edition_messages(edition), week)
+    emotion_rows = (await transaction.session.execute(statement)).all()
+    edition.own_message_count = sum(row.message_count for row in emotion_rows)
+    edition.emotion_timeline = compute_timeline(emotion_rows, week)
+    edition.emotion_shares = compute_shares(emotion_rows)

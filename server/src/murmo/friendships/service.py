@@ -19,6 +19,12 @@ from murmo.friendships.pairs import (
 from murmo.friendships.queries import UNACCEPTED_STATUSES
 from murmo.friendships.schemas import FriendshipResponse, PersonResponse
 from murmo.moderation.queries import has_blocked
+from murmo.notifications.jobs import (
+    NOTIFY_FRIEND_ACCEPTED,
+    NOTIFY_FRIEND_REQUEST,
+    FriendshipArguments,
+    queue_notification,
+)
 
 
 def create_not_found_error(friendship_id: UUID) -> NotFoundError:
@@ -63,6 +69,8 @@ async def complete_friendship(
     request.responded_at = transaction.get_time()
     request.declined_until = None
     await open_direct_conversation(transaction, request.from_id, request.to_id)
+    arguments = FriendshipArguments(friendship_id=request.id)
+    await queue_notification(transaction, NOTIFY_FRIEND_ACCEPTED, arguments)
     return create_response(request, await announce_change(transaction, pair, notify_other=True))
 
 
@@ -94,6 +102,9 @@ async def send_request(
     transaction.session.add(request)
     is_delivered = request.status is FriendshipStatus.PENDING
     person = await announce_change(transaction, pair, notify_other=is_delivered)
+    if is_delivered:
+        arguments = FriendshipArguments(friendship_id=request.id)
+        await queue_notification(transaction, NOTIFY_FRIEND_REQUEST, arguments)
     return create_response(request, person)
 
 

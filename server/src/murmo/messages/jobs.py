@@ -3,6 +3,10 @@ from uuid import UUID
 from murmo.core.jobs import Job, JobArguments
 
 
+def get_enrichment_lock(message_id: UUID) -> str:
+    return f"enrich:{message_id}"
+
+
 class TranscriptionArguments(JobArguments):
     message_id: UUID
     content_version: int
@@ -14,7 +18,7 @@ class EnrichmentArguments(JobArguments):
 
     def get_lock(self) -> str:
         # A second job sees what the first stored, so each translation is made once.
-        return f"enrich:{self.message_id}"
+        return get_enrichment_lock(self.message_id)
 
 
 TRANSCRIBE_MESSAGE = Job("transcribe_message", TranscriptionArguments)

@@ -18,6 +18,7 @@ from murmo.messages.models import Message, MessageKind, TranscriptStatus
 from murmo.messages.schemas import MessageResponse, SendRequest, SendTextRequest, SendVoiceRequest
 from murmo.messages.timeline import append_message, create_blank_message
 from murmo.messages.transcription import start_transcription
+from murmo.notifications.jobs import queue_message_notification
 
 
 async def find_duplicate(
@@ -81,6 +82,7 @@ async def insert_text(
     enrich_inline(message, request.text)
     response = await append_message(transaction, conversation, message)
     await queue_enrichment(transaction, message, conversation.members)
+    await queue_message_notification(transaction, message.id)
     return response
 
 
@@ -125,4 +127,7 @@ async def send_voice(
         message.filter = request.filter
         language = request.language or conversation.get_member(sender_id).language
         await start_transcription(transaction, message, language)
+        # A pending message is notified when its transcription ends, with the transcript.
+        if message.transcript_status is not TranscriptStatus.PENDING:
+            await queue_message_notification(transaction, message.id)
         return await append_message(transaction, conversation, message)

@@ -32,6 +32,7 @@ from murmo.messages.models import Message, TranscriptStatus
 from murmo.messages.schemas import MessageResponse
 from murmo.messages.timeline import lock_message, publish_change
 from murmo.messages.transcription import finish_transcription
+from murmo.notifications.jobs import queue_message_notification
 
 
 @asynccontextmanager
@@ -52,6 +53,9 @@ async def revise_message(context: Context, snapshot: Message) -> AsyncIterator[M
         yield message
         if MessageResponse.model_validate(message) != previous_state:
             publish_change(transaction, conversation, message)
+        was_pending = previous_state.transcript_status is TranscriptStatus.PENDING
+        if was_pending and message.transcript_status is not TranscriptStatus.PENDING:
+            await queue_message_notification(transaction, message.id)
 
 
 async def enrich_message(context: Context, arguments: EnrichmentArguments) -> None:
@@ -106,7 +110,7 @@ async def transcribe_message(context: Context, arguments: TranscriptionArguments
 
     # This also replaces the failed status of a transcript that missed its deadline.
     async with revise_message(context, snapshot) as message:
-        if message is not None:
+        if message is not None and message.transcript_status is not TranscriptStatus.DONE:
             message.transcript = snapshot.transcript
             finish_transcription(message, TranscriptStatus.DONE)
             if enrichment is not None:

@@ -1,9 +1,10 @@
 """The `PushSender` that posts JSON to the operator's gateway."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 
 import httpx
-from pydantic import Field, HttpUrl, SecretStr
+from pydantic import Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import SettingsConfigDict
 
 from murmo.core.push import PushDelivery, PushSender
@@ -26,7 +27,7 @@ class GatewayRequest(ResponseModel):
 
 
 class GatewayResponse(ResponseModel):
-    invalid_tokens: list[str] = []
+    invalid_tokens: tuple[str, ...] = ()
 
 
 class GatewayPushSender:
@@ -38,13 +39,14 @@ class GatewayPushSender:
             self._client.headers["Authorization"] = f"Bearer {secret}"
 
     async def send(self, deliveries: Sequence[PushDelivery]) -> list[str]:
-        invalid_tokens = []
+        invalid_tokens: list[str] = []
         for start in range(0, len(deliveries), MAX_BATCH_SIZE):
             request = GatewayRequest(deliveries=deliveries[start : start + MAX_BATCH_SIZE])
             response = await self._client.post(self._url, json=request.model_dump(mode="json"))
             response.raise_for_status()
-            if response.headers.get("Content-Type", "").startswith("application/json"):
-                result = GatewayResponse.model_validate_json(response.content or b"{}")
+            # The body is optional, and a retry because of it would repeat the notifications.
+            with suppress(ValidationError):
+                result = GatewayResponse.model_validate_json(response.content)
                 invalid_tokens += result.invalid_tokens
         return invalid_tokens
 
