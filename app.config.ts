@@ -25,6 +25,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: LIGHT_BACKGROUND,
     },
+    // CallKeep's plugin omits these, which Android 14 requires of its foreground service.
+    permissions: [
+      'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+      'android.permission.FOREGROUND_SERVICE_PHONE_CALL',
+      'android.permission.MANAGE_OWN_CALLS',
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -33,6 +39,12 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    './plugins/with-call-service',
+    '@config-plugins/react-native-callkeep',
+    [
+      '@config-plugins/react-native-webrtc',
+      { cameraPermission: CAMERA_PERMISSION, microphonePermission: MICROPHONE_PERMISSION },
+    ],
     ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: true }],
     [
       'expo-contacts',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { CallBarLayout, CallsProvider } from '@/features/calls';
 import { ConversationsProvider } from '@/features/conversations';
 import { useEditionUpdates } from '@/features/editions';
 import { usePeopleUpdates } from '@/features/friends';
@@ -25,7 +26,11 @@ export function SignedInProviders({ children }: { children: ReactNode }) {
       <ConversationsProvider>
         <OutboxProvider>
           <PlaybackProvider>
-            <RecorderProvider>{children}</RecorderProvider>
+            <RecorderProvider>
+              <CallsProvider>
+                <CallBarLayout>{children}</CallBarLayout>
+              </CallsProvider>
+            </RecorderProvider>
           </PlaybackProvider>
         </OutboxProvider>
       </ConversationsProvider>

@@ -1,4 +1,5 @@
 import type { AudioPlayerService } from './audio-player';
+import type { CallAudioService } from './call-audio';
 import type { ContactsService } from './contacts';
 import type { DataServices } from './data-services';
 import type { FileService } from './files';
@@ -7,10 +8,13 @@ import type { PhotoService } from './photos';
 import type { PushService } from './push';
 import type { SharingService } from './sharing';
 import type { SpeechService } from './speech';
+import type { SystemCallService } from './system-calls';
+import type { WebRtcService } from './webrtc';
 
 /** Everything that depends on the device. An entry point builds it and passes it to `App`. */
 export interface Services extends DataServices {
   audioPlayer: AudioPlayerService;
+  callAudio: CallAudioService;
   contacts: ContactsService;
   files: FileService;
   microphone: MicrophoneService;
@@ -19,4 +23,6 @@ export interface Services extends DataServices {
   push?: PushService;
   sharing: SharingService;
   speech: SpeechService;
+  systemCalls: SystemCallService;
+  webRtc: WebRtcService;
 }

@@ -1,0 +1,39 @@
+import Phone from 'lucide-react-native/icons/phone';
+import Video from 'lucide-react-native/icons/video';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import type { Conversation } from '@/features/conversations';
+import { useIsOnline } from '@/shared/session';
+import { Chip, OptionSheet } from '@/shared/ui';
+
+import { useConversationCall } from '../hooks/use-conversation-call';
+
+export function CallChip({ conversation }: { conversation: Conversation }) {
+  const { t } = useTranslation('calls');
+  const isOnline = useIsOnline();
+  const { session, title, enterCall } = useConversationCall(conversation);
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  function handlePress() {
+    Keyboard.dismiss();
+    if (session) enterCall(session.target.video);
+    else setIsChoosing(true);
+  }
+
+  return (
+    <>
+      <Chip icon={Phone} label={t('call')} disabled={!isOnline} onPress={handlePress} />
+      <OptionSheet
+        visible={isChoosing}
+        onClose={() => setIsChoosing(false)}
+        title={t('callName', { name: title })}
+        options={[
+          { label: t('audioCall'), icon: Phone, onPress: () => enterCall(false) },
+          { label: t('videoCall'), icon: Video, onPress: () => enterCall(true) },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+export type CallTone = 'ringtone' | 'ringback';
+
+/** The audio session, route and tones of a call. */
+export interface CallAudioService {
+  /** Switches to voice processing and the proximity sensor, and keeps the screen on. */
+  start(options: { video: boolean }): void;
+  /** Returns the audio session to playback mode. */
+  stop(): void;
+  /** With the speaker off, a headset takes precedence over the earpiece. */
+  setSpeaker(isOn: boolean): void;
+  /** Repeats `tone` until the returned function is called. */
+  playTone(tone: CallTone): () => void;
+}
