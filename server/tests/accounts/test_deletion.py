@@ -143,3 +143,26 @@ async def test_all_members_can_delete_their_accounts_at_once(server, ana, ben, c
     await asyncio.gather(*(user.call("DELETE", "/account", eraseMessages=True) for user in users))
 
     assert await list_tables_containing(server, group_id) == set()
+
+
+async def test_reactions_are_removed(ana, ben, direct_id):
+    message = await ben.send_text(direct_id)
+    for user in (ana, ben):
+        await user.call("PUT", f"/messages/{message['id']}/reaction", {"emoji": "👍"})
+
+    await ana.call("DELETE", "/account")
+
+    assert (await ben.get_message(message))["reactions"] == {ben.id: "👍"}
+
+
+async def test_a_running_transcription_publishes_no_words(server, ana, ben, direct_id):
+    server.inference.transcription_gate.clear()
+    message = await ana.send_voice(direct_id)
+    await wait_until(lambda: server.inference.transcription_calls)
+    await ana.call("DELETE", "/account")
+
+    server.inference.transcription_gate.set()
+
+    await server.wait_for_jobs()
+    message = await ben.get_message(message)
+    assert (message["transcriptStatus"], message["transcript"]) == ("failed", None)

@@ -83,3 +83,15 @@ async def test_typing_reaches_members_who_have_not_blocked_the_typist(ana, ben, 
     assert (await ben_device.wait_for_event("conversation:activity"))["userId"] == ana.id
     await cleo_device.flush()
     assert cleo_device.events == ana_device.events == []
+
+
+async def test_leaving_a_direct_conversation_sends_the_receipt_that_a_fetch_shows(
+    ana, ben, direct_id
+):
+    device = await ana.connect()
+    await ana.send_text(direct_id)
+
+    await ben.call("DELETE", f"/conversations/{direct_id}/members/{ben.id}")
+
+    receipt = await device.wait_for_event("conversation:receipt")
+    assert receipt["sequence"] == (await ana.get_conversation(direct_id))["othersReadSequence"]

@@ -1,9 +1,13 @@
+import asyncio
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 from sqlalchemy import text
 
+from murmo.profiles.models import Profile
 from tests.editions.times import NEXT_MONDAY, WEDNESDAY, build_at, list_editions, set_time
+from tests.support.waiting import TIMEOUT_SECONDS
 
 
 async def send_with_emotion(user, conversation_id, emotion):
@@ -155,3 +159,53 @@ async def test_editions_are_paged_newest_first(server, ana, direct_id):
         "2027-01-04",
     ]
     assert second["nextCursor"] is None
+
+
+async def test_a_deleted_message_leaves_no_emotion(ana, direct_id):
+    await send_with_emotion(ana, direct_id, "joy")
+    await send_with_emotion(ana, direct_id, "anger")
+    await build_at(ana)
+
+    await ana.call("DELETE", f"/messages/{(await ana.list_messages(direct_id))[-1]['id']}")
+
+    [edition] = await list_editions(ana)
+    assert (edition["emotionShares"], edition["ownMessageCount"]) == ({"joy": 1}, 1)
+    assert edition["emotionTimeline"] == [{"day": "2027-01-06", "emotion": "joy", "share": 1}]
+
+
+async def test_a_changed_emotion_replaces_the_earlier_one(ana, direct_id):
+    message = await ana.send_text(direct_id)
+    await build_at(ana)
+
+    await ana.call("PUT", f"/messages/{message['id']}/emotion", {"emotion": "calm"})
+
+    assert (await list_editions(ana))[0]["emotionShares"] == {"calm": 1}
+
+
+async def test_a_participant_who_was_since_blocked_drops_out(ana, ben, direct_id):
+    await ben.send_text(direct_id)
+    await build_at(ana)
+
+    await ana.call("PUT", f"/blocks/{ben.id}")
+
+    assert (await list_editions(ana))[0]["topParticipants"] == []
+
+
+async def test_a_highlight_that_lost_its_words_drops_out(ana, ben, direct_id):
+    path = f"/messages/{(await ben.send_voice(direct_id))['id']}"
+    await ben.call("PUT", f"{path}/transcript", {"transcript": "We are getting married!"})
+    assert (await build_at(ana))[0]["highlights"]
+
+    await ben.call("POST", f"{path}/transcription", {"language": "pt"})
+
+    assert (await list_editions(ana))[0]["highlights"] == []
+
+
+async def test_the_sweep_skips_a_user_who_is_being_deleted(server, ana, ben, direct_id):
+    await ben.send_text(direct_id)
+
+    async with server.context.begin() as deletion:
+        await deletion.session.get(Profile, UUID(ben.id), with_for_update=True)
+        editions = await asyncio.wait_for(build_at(ana), TIMEOUT_SECONDS)
+
+    assert len(editions) == 1

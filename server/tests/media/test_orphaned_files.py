@@ -26,3 +26,13 @@ async def test_a_young_file_is_kept_because_its_row_may_still_commit(server):
 
     assert await server.context.files.read("audio/young.m4a") == b"audio"
     await server.context.files.delete("audio/young.m4a")
+
+
+async def test_a_file_that_the_server_did_not_store_is_kept(server):
+    await server.context.files.save("backups/database.sql", b"rows")
+    backdate_files(server.list_files())
+
+    await delete_orphaned_files(server.context)
+
+    assert await server.context.files.read("backups/database.sql") == b"rows"
+    await server.context.files.delete("backups/database.sql")

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 from murmo.engines.inference import InferenceError
@@ -115,3 +116,20 @@ async def test_only_the_sender_chooses_another_language(ana, ben, direct_id):
     )
 
     assert get_error(response) == (403, "not_sender")
+
+
+async def test_a_retry_keeps_the_result_of_a_job_that_is_still_running(server, ana, ben, direct_id):
+    device = await ben.connect()
+    server.inference.transcription_gate.clear()
+    message = await ana.send_voice(direct_id)
+    await wait_until(lambda: server.inference.transcription_calls)
+    server.clock.advance(timedelta(seconds=30))
+    await device.wait_for_event("message:update", transcriptStatus="failed")
+    first_gate = server.inference.transcription_gate
+    server.inference.transcription_gate = asyncio.Event()
+    await ben.call("POST", f"/messages/{message['id']}/transcription")
+
+    first_gate.set()
+
+    update = await device.wait_for_event("message:update", transcriptStatus="done")
+    assert update["transcript"] == server.inference.transcript

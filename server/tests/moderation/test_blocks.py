@@ -112,3 +112,40 @@ async def test_block_outlasts_the_deletion_of_the_blocked_account(ana, ben):
 
 async def test_blocking_oneself_is_refused(ana):
     assert get_error(await ana.request("PUT", f"/blocks/{ana.id}")) == (422, "invalid_input")
+
+
+async def test_messages_of_a_blocked_sender_are_not_unread(ana, ben, cleo, group_id):
+    await block_user(ben, ana)
+
+    await ana.send_text(group_id)
+
+    assert (await ben.get_conversation(group_id))["unreadCount"] == 0
+    assert (await cleo.get_conversation(group_id))["unreadCount"] == 1
+
+
+async def test_a_blocked_sender_does_not_set_the_emotion(ana, ben, cleo, group_id):
+    await block_user(ben, ana)
+
+    message = await ana.send_text(group_id)
+    await ana.call("PUT", f"/messages/{message['id']}/emotion", {"emotion": "anger"})
+
+    assert (await ben.get_conversation(group_id))["emotion"] == "neutral"
+    assert (await cleo.get_conversation(group_id))["emotion"] == "anger"
+
+
+async def test_block_stops_new_words_in_an_earlier_transcript(ana, ben, direct_id):
+    message = await ana.send_voice(direct_id)
+    await block_user(ben, ana)
+
+    path = f"/messages/{message['id']}/transcript"
+    response = await ana.request("PUT", path, json={"transcript": "Answer me"})
+
+    assert get_error(response) == (403, "blocked")
+
+
+async def test_a_reaction_can_be_removed_after_a_block(ana, ben, direct_id):
+    path = f"/messages/{(await ana.send_text(direct_id))['id']}/reaction"
+    await ben.call("PUT", path, {"emoji": "👍"})
+    await block_user(ben, ana)
+
+    assert (await ben.call("DELETE", path))["reactions"] == {}

@@ -7,7 +7,7 @@ from typer.testing import CliRunner
 
 from murmo.commands import accounts, reports
 from tests.support.clients import get_error
-from tests.support.people import sign_in
+from tests.support.people import list_requests, send_request, sign_in
 from tests.support.waiting import wait_until
 
 
@@ -120,3 +120,20 @@ async def test_unknown_account_is_named_in_the_error(run_command):
     output = await run_command(accounts, "suspend", "nobody_here", expected_exit_code=1)
 
     assert "'nobody_here'" in output
+
+
+async def test_suspension_cancels_pending_friend_requests(ana, ben, run_command):
+    await send_request(ana, ben)
+
+    await run_command(accounts, "suspend", ana.handle)
+
+    assert await list_requests(ben) == []
+
+
+async def test_reported_message_is_also_listed_in_english(server, ana, ben, direct_id, find_report):
+    message = await ana.send_voice(direct_id, language="es")
+    await server.wait_for_jobs()
+
+    await ben.call("POST", "/reports", {"messageId": message["id"], "reason": "spam"})
+
+    assert f"[en] {server.inference.transcript}" in await find_report(ana)

@@ -4,6 +4,9 @@ from uuid import UUID
 import pytest
 from sqlalchemy import func, select
 
+from murmo.profiles.models import Profile
+from murmo.summaries import service
+from murmo.summaries.bullets import create_bullets, mentions_user
 from murmo.summaries.models import Summary
 from tests.support.clients import get_error
 
@@ -121,3 +124,33 @@ async def test_deleting_a_quoted_message_erases_the_stored_summary(server, ana, 
 
     statement = select(func.count()).where(Summary.id == UUID(summary["id"]))
     assert await server.query_scalar(statement) == 0
+
+
+async def test_erasing_an_account_erases_the_summaries_that_quote_it(
+    server, ana, ben, busy_group_id
+):
+    summary = await summarize(ben, busy_group_id)
+
+    await ana.call("DELETE", "/account", eraseMessages=True)
+
+    statement = select(func.count()).where(Summary.id == UUID(summary["id"]))
+    assert await server.query_scalar(statement) == 0
+
+
+async def test_a_member_who_rejoins_while_the_engines_run_gets_no_earlier_words(
+    ana, ben, busy_group_id, monkeypatch
+):
+    async def create_bullets_and_rejoin(*arguments, **options):
+        path = f"/conversations/{busy_group_id}/members"
+        await ana.call("DELETE", f"{path}/{ben.id}")
+        await ana.call("POST", path, {"userId": ben.id})
+        return await create_bullets(*arguments, **options)
+
+    monkeypatch.setattr(service, "create_bullets", create_bullets_and_rejoin)
+
+    assert (await summarize(ben, busy_group_id))["bullets"] == []
+
+
+@pytest.mark.parametrize(("text", "expected"), [("Ask @lena.", True), ("Ask @lena_p.", False)])
+def test_a_mention_needs_the_whole_handle(text, expected):
+    assert mentions_user(text, Profile(handle="lena", display_name="Magdalena")) is expected

@@ -1,5 +1,10 @@
-"""Account deletion."""
+"""Account deletion.
 
+Locks are taken in one order everywhere: the account, then profiles, then conversations by id,
+then the rows that belong to those.
+"""
+
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, select, union
@@ -7,11 +12,12 @@ from sqlalchemy import delete, select, union
 from murmo.accounts.locking import lock_account
 from murmo.accounts.models import AccountSession, SignInCode
 from murmo.accounts.sessions import revoke_sessions
-from murmo.conversations.locking import find_and_lock_conversation
-from murmo.conversations.members import leave_all_conversations
-from murmo.conversations.models import Conversation, Membership
+from murmo.conversations.locking import LockedConversation, find_and_lock_conversation
+from murmo.conversations.members import leave_conversation
+from murmo.conversations.models import Membership
 from murmo.core.context import Transaction
-from murmo.messages.editing import erase_sent_messages
+from murmo.messages.editing import erase_reactions, erase_sent_messages
+from murmo.messages.enrichment import clear_enrichment
 from murmo.messages.models import Message, TranscriptStatus
 from murmo.messages.timeline import publish_change
 from murmo.messages.transcription import finish_transcription
@@ -21,41 +27,51 @@ from murmo.profiles.schemas import ProfileEvent
 from murmo.profiles.service import list_profile_audience
 
 
-async def lock_affected_conversations(transaction: Transaction, user_id: UUID) -> None:
-    """Take all locks in one order, so that two deletions cannot deadlock."""
-    affected_ids = union(
-        select(Membership.conversation_id).where(Membership.user_id == user_id),
-        select(Message.conversation_id).where(Message.sender_id == user_id),
-    )
-    await transaction.session.execute(
-        select(Conversation.id)
-        .where(Conversation.id.in_(affected_ids))
-        .order_by(Conversation.id)
-        .with_for_update(key_share=True)
-    )
-
-
-async def delete_sent_audio(transaction: Transaction, sender_id: UUID) -> None:
-    """The voice messages remain, with their transcripts and without `audio_key`."""
-    recordings = select(Message).where(
-        Message.sender_id == sender_id, Message.audio_key.is_not(None)
-    )
+async def list_affected_conversation_ids(transaction: Transaction, user_id: UUID) -> Sequence[UUID]:
+    """Those that the user is in or has written in, in lock order."""
     conversation_ids = await transaction.session.scalars(
-        recordings.with_only_columns(Message.conversation_id).distinct()
+        union(
+            select(Membership.conversation_id).where(Membership.user_id == user_id),
+            select(Message.conversation_id).where(Message.sender_id == user_id),
+        )
     )
-    for conversation_id in conversation_ids:
-        conversation = await find_and_lock_conversation(transaction, conversation_id)
-        if conversation is None:
-            continue
-        for message in await transaction.session.scalars(
-            recordings.where(Message.conversation_id == conversation_id)
-        ):
-            if message.audio_key is not None:
-                transaction.delete_file(message.audio_key)
-            message.audio_key = None
-            if message.transcript_status is TranscriptStatus.PENDING:
-                finish_transcription(message, TranscriptStatus.FAILED)
-            publish_change(transaction, conversation, message)
+    return sorted(conversation_ids)
+
+
+async def delete_sent_audio(
+    transaction: Transaction, conversation: LockedConversation, sender_id: UUID
+) -> None:
+    """The voice messages remain, with their finished transcripts and without `audio_key`."""
+    messages = await transaction.session.scalars(
+        select(Message).where(
+            Message.conversation_id == conversation.row.id,
+            Message.sender_id == sender_id,
+            Message.audio_key.is_not(None),
+        )
+    )
+    for message in messages:
+        if message.audio_key is not None:
+            transaction.delete_file(message.audio_key)
+        message.audio_key = None
+        if message.transcript_status in (TranscriptStatus.PENDING, TranscriptStatus.FAILED):
+            # A running job must not publish new words after their sender is deleted.
+            clear_enrichment(message)
+            finish_transcription(message, TranscriptStatus.FAILED)
+        publish_change(transaction, conversation, message)
+
+
+async def remove_from_conversation(
+    transaction: Transaction, conversation_id: UUID, user_id: UUID, *, erase_messages: bool
+) -> None:
+    conversation = await find_and_lock_conversation(transaction, conversation_id)
+    if conversation is None:
+        return
+    if erase_messages:
+        await erase_sent_messages(transaction, conversation, user_id)
+    await delete_sent_audio(transaction, conversation, user_id)
+    await erase_reactions(transaction, conversation, user_id)
+    if user_id in conversation.member_ids:
+        await leave_conversation(transaction, conversation, user_id)
 
 
 async def delete_account(
@@ -67,11 +83,10 @@ async def delete_account(
     profile = await transaction.session.get(Profile, account_id, with_for_update=True)
     if profile is not None:
         audience = await list_profile_audience(transaction, account_id)
-        await lock_affected_conversations(transaction, account_id)
-        if erase_messages:
-            await erase_sent_messages(transaction, account_id)
-        await leave_all_conversations(transaction, account_id)
-        await delete_sent_audio(transaction, account_id)
+        for conversation_id in await list_affected_conversation_ids(transaction, account_id):
+            await remove_from_conversation(
+                transaction, conversation_id, account_id, erase_messages=erase_messages
+            )
         if profile.avatar_key is not None:
             transaction.delete_file(profile.avatar_key)
         await transaction.session.execute(delete(Profile).where(Profile.id == account_id))

@@ -46,6 +46,7 @@ def list_reports(
                 "Reason": report.reason,
                 "Comment": report.comment,
                 "Message": describe_message(message) if message else None,
+                "In English": message.english_translation if message else None,
                 "Audio file": message.audio_key if message else None,
             }
         )

@@ -9,6 +9,7 @@ from murmo.conversations.members import (
     delete_membership,
     insert_members,
     leave_conversation,
+    lock_joining_profiles,
     require_friends,
 )
 from murmo.conversations.models import Conversation, ConversationKind
@@ -32,8 +33,9 @@ async def lock_owned_group(
 async def create_group(
     transaction: Transaction, request: CreateGroupRequest, *, owner_id: UUID
 ) -> UUID:
-    await get_own_profile(transaction, owner_id)
     member_ids = list(dict.fromkeys([owner_id, *request.member_ids]))
+    await lock_joining_profiles(transaction, member_ids)
+    await get_own_profile(transaction, owner_id)
     await require_friends(transaction, member_ids[1:], owner_id=owner_id)
     now = transaction.get_time()
     row = Conversation(
@@ -68,6 +70,7 @@ async def rename_group(
 async def add_member(
     transaction: Transaction, conversation_id: UUID, user_id: UUID, *, owner_id: UUID
 ) -> None:
+    await lock_joining_profiles(transaction, [user_id])
     conversation = await lock_owned_group(transaction, conversation_id, owner_id)
     if user_id in conversation.member_ids:
         return

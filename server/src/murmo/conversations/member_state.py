@@ -59,35 +59,42 @@ async def update_preferences(
     return await publish_member_state(transaction, membership)
 
 
+async def advance_read_position(
+    transaction: Transaction, membership: Membership, sequence: int
+) -> None:
+    """The position never moves back, so late requests are harmless."""
+    if sequence <= membership.last_read_sequence:
+        return
+    membership.last_read_sequence = sequence
+    membership.last_read_at = transaction.get_time()
+    if (await get_own_profile(transaction, membership.user_id)).read_receipts:
+        recipient_ids = await transaction.session.scalars(
+            select(Membership.user_id)
+            .join(Profile)
+            .where(Membership.conversation_id == membership.conversation_id)
+            .where(Membership.user_id != membership.user_id, Profile.read_receipts)
+        )
+        event = ReceiptEvent(conversation_id=membership.conversation_id, sequence=sequence)
+        transaction.emit(CONVERSATION_RECEIPT, event, to=recipient_ids.all())
+
+
 async def hide_conversation(
     transaction: Transaction, conversation: LockedConversation, user_id: UUID
 ) -> None:
     membership = await lock_membership(transaction, conversation.row.id, user_id)
     membership.hidden_at_sequence = conversation.row.last_sequence
-    membership.last_read_sequence = conversation.row.last_sequence
     membership.pinned = False
+    await advance_read_position(transaction, membership, conversation.row.last_sequence)
     await publish_member_state(transaction, membership)
 
 
 async def mark_read(
     transaction: Transaction, request: ReadRequest, *, user_id: UUID
 ) -> ConversationResponse:
-    """Move the read position forward. It never moves back, so late requests are harmless."""
     membership = await lock_membership(transaction, request.conversation_id, user_id)
     conversation = await transaction.session.get_one(Conversation, request.conversation_id)
     sequence = min(request.sequence, conversation.last_sequence)
-    if sequence > membership.last_read_sequence:
-        membership.last_read_sequence = sequence
-        membership.last_read_at = transaction.get_time()
-        if (await get_own_profile(transaction, user_id)).read_receipts:
-            recipient_ids = await transaction.session.scalars(
-                select(Membership.user_id)
-                .join(Profile)
-                .where(Membership.conversation_id == conversation.id)
-                .where(Membership.user_id != user_id, Profile.read_receipts)
-            )
-            event = ReceiptEvent(conversation_id=conversation.id, sequence=sequence)
-            transaction.emit(CONVERSATION_RECEIPT, event, to=recipient_ids.all())
+    await advance_read_position(transaction, membership, sequence)
     return await publish_member_state(transaction, membership)
 
 

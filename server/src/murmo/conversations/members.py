@@ -6,11 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from murmo.conversations.events import MEMBERSHIP_CHANGED
-from murmo.conversations.locking import (
-    LockedConversation,
-    find_and_lock_conversation,
-    list_members,
-)
+from murmo.conversations.locking import LockedConversation, list_members
 from murmo.conversations.models import MAX_MEMBER_COUNT, ConversationKind, Membership
 from murmo.conversations.schemas import MembershipEvent
 from murmo.core.context import Transaction
@@ -28,14 +24,20 @@ def announce_change(transaction: Transaction, conversation: LockedConversation) 
     transaction.emit(MEMBERSHIP_CHANGED, event, to=conversation.member_ids)
 
 
+async def lock_joining_profiles(transaction: Transaction, user_ids: Collection[UUID]) -> None:
+    """Keep the profiles from being deleted. Call it before taking the conversation lock."""
+    await transaction.session.execute(
+        select(Profile.id)
+        .where(Profile.id.in_(user_ids))
+        .with_for_update(read=True, key_share=True)
+    )
+
+
 async def require_friends(
     transaction: Transaction, user_ids: Collection[UUID], *, owner_id: UUID
 ) -> None:
-    """Also keep the friends' profiles from being deleted until the transaction ends."""
     friend_ids = await transaction.session.scalars(
-        select(Profile.id)
-        .with_for_update(read=True, key_share=True)
-        .where(
+        select(Profile.id).where(
             Profile.id.in_(user_ids),
             Profile.id.in_(select_friend_ids(owner_id)),
             ~has_block_between(owner_id, Profile.id),
@@ -113,16 +115,3 @@ async def leave_conversation(
         conversation.row.owner_id = conversation.member_ids[0]
         event = SystemEvent(type=SystemEventType.OWNER_CHANGED, user_id=conversation.row.owner_id)
         await post_system_message(transaction, conversation, event, actor_id=user_id)
-
-
-async def leave_all_conversations(transaction: Transaction, user_id: UUID) -> None:
-    conversation_ids = await transaction.session.scalars(
-        select(Membership.conversation_id)
-        .where(Membership.user_id == user_id)
-        .order_by(Membership.conversation_id)
-    )
-    for conversation_id in conversation_ids:
-        conversation = await find_and_lock_conversation(transaction, conversation_id)
-        if conversation is not None and user_id in conversation.member_ids:
-            await leave_conversation(transaction, conversation, user_id)
-    await transaction.session.flush()

@@ -17,12 +17,14 @@ from murmo.engines.emotion import Emotion
 from murmo.messages.access import is_readable_by_member
 from murmo.messages.models import Message, MessageKind
 from murmo.messages.schemas import MessageResponse
+from murmo.moderation.queries import has_blocked
 from murmo.profiles.models import Profile
 
 MAX_UNREAD_COUNT = 1000
 EMOTION_WINDOW_SIZE = 5
 
 IS_HIDDEN = func.coalesce(Membership.hidden_at_sequence >= Conversation.last_sequence, false())
+IS_FROM_BLOCKED_SENDER = has_blocked(Membership.user_id, Message.sender_id)
 
 
 def select_unread_count() -> ScalarSelect[int]:
@@ -34,6 +36,7 @@ def select_unread_count() -> ScalarSelect[int]:
             Message.sender_id != Membership.user_id,
             Message.kind != MessageKind.SYSTEM,
             Message.deleted_at.is_(None),
+            ~IS_FROM_BLOCKED_SENDER,
         )
         .limit(MAX_UNREAD_COUNT)
         .correlate(Membership)
@@ -46,7 +49,7 @@ def select_current_emotion() -> ScalarSelect[Emotion]:
     """System, deleted and pending messages have no emotion, so the window skips them."""
     window = (
         select(Message.emotion, Message.sequence)
-        .where(is_readable_by_member(), Message.emotion.is_not(None))
+        .where(is_readable_by_member(), Message.emotion.is_not(None), ~IS_FROM_BLOCKED_SENDER)
         .order_by(Message.sequence.desc())
         .limit(EMOTION_WINDOW_SIZE)
         .correlate(Membership)

@@ -127,7 +127,7 @@ async def build_editions(transaction: Transaction, user_ids: Collection[UUID], w
 
 
 async def recompute_edition_emotions(transaction: Transaction, message: Message) -> None:
-    """Update the sender's Edition that covers `message`, after its emotion changed or was erased."""
+    """Update the sender's Edition of `message`, after its emotion changed or was erased."""
     edition = await transaction.session.scalar(
         select(Edition)
         .where(

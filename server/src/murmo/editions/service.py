@@ -1,6 +1,6 @@
 """Reads Editions, resolving their messages under the access rule."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import date
 from uuid import UUID
 
@@ -25,6 +25,7 @@ from murmo.messages.access import select_readable_messages
 from murmo.messages.enrichment import queue_history_translations
 from murmo.messages.models import Message
 from murmo.messages.schemas import MessageResponse
+from murmo.moderation.models import Block
 from murmo.moderation.queries import has_blocked
 from murmo.profiles.queries import get_own_profile, list_users
 
@@ -53,7 +54,16 @@ async def resolve_messages(
     }
 
 
-def create_response(edition: Edition, resolved: Mapping[UUID, Highlight]) -> EditionResponse:
+def has_words(message: MessageResponse) -> bool:
+    """False for a voice message that is being transcribed again, or that then had no speech."""
+    return bool(message.text or message.transcript)
+
+
+def create_response(
+    edition: Edition, resolved: Mapping[UUID, Highlight], blocked_ids: Collection[UUID]
+) -> EditionResponse:
+    participants = [TopParticipant.model_validate(item) for item in edition.top_participants]
+    highlights = [resolved[key] for key in edition.highlight_ids if key in resolved]
     return EditionResponse(
         id=edition.id,
         user_id=edition.user_id,
@@ -67,10 +77,10 @@ def create_response(edition: Edition, resolved: Mapping[UUID, Highlight]) -> Edi
             for moment in edition.top_moments
             if (item := resolved.get(UUID(moment["messageId"])))
         ],
-        top_participants=[TopParticipant.model_validate(item) for item in edition.top_participants],
+        top_participants=[item for item in participants if item.user_id not in blocked_ids],
         emotion_timeline=[TimelineEntry.model_validate(item) for item in edition.emotion_timeline],
         emotion_shares={Emotion(name): share for name, share in edition.emotion_shares.items()},
-        highlights=[resolved[key] for key in edition.highlight_ids if key in resolved],
+        highlights=[item for item in highlights if has_words(item.message)],
         is_new=edition.opened_at is None,
         created_at=edition.created_at,
     )
@@ -88,7 +98,12 @@ async def list_editions(
     rows = result.all()
     editions = rows[:limit]
     resolved = await resolve_messages(transaction, editions, user_id)
-    items = [create_response(edition, resolved) for edition in editions]
+    blocked_ids = set(
+        await transaction.session.scalars(
+            select(Block.blocked_id).where(Block.blocker_id == user_id)
+        )
+    )
+    items = [create_response(edition, resolved, blocked_ids) for edition in editions]
     user_ids = {item.message.sender_id for item in resolved.values()}
     user_ids.update(participant.user_id for item in items for participant in item.top_participants)
     return EditionPage(

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
 from murmo.conversations.models import Membership
-from murmo.editions.models import EditionSchedule
+from murmo.editions.models import Edition, EditionSchedule
 from murmo.editions.weeks import DAYS_PER_WEEK, Week
 from murmo.engines.emotion import Emotion
 from murmo.messages.access import is_readable_by_member
@@ -26,20 +26,37 @@ IS_OWN = Message.sender_id == Membership.user_id
 IS_VOICE = Message.kind == MessageKind.VOICE
 
 
-def select_week_messages(user_ids: Collection[UUID], week: Week) -> Statement:
-    """One row for each user and each message of their week that they may read."""
+def select_counted_messages() -> Statement:
+    """One row for each user and each message that their Editions cover."""
     return (
         select(Membership.user_id)
-        .join(EditionSchedule, EditionSchedule.user_id == Membership.user_id)
         .join(Message, is_readable_by_member())
         .where(
-            Membership.user_id.in_(user_ids),
-            Message.created_at >= EditionSchedule.starts_at,
-            Message.created_at < week.ends_at,
             Message.kind != MessageKind.SYSTEM,
             Message.deleted_at.is_(None),
             ~has_blocked(Membership.user_id, Message.sender_id),
         )
+    )
+
+
+def select_week_messages(user_ids: Collection[UUID], week: Week) -> Statement:
+    """The messages of these users' next Editions."""
+    return (
+        select_counted_messages()
+        .join(EditionSchedule, EditionSchedule.user_id == Membership.user_id)
+        .where(
+            Membership.user_id.in_(user_ids),
+            Message.created_at >= EditionSchedule.starts_at,
+            Message.created_at < week.ends_at,
+        )
+    )
+
+
+def select_edition_messages(edition: Edition) -> Statement:
+    return select_counted_messages().where(
+        Membership.user_id == edition.user_id,
+        Message.created_at >= edition.starts_at,
+        Message.created_at < edition.ends_at,
     )
 
 

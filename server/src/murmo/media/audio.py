@@ -55,7 +55,7 @@ def encode_m4a(samples: Samples) -> bytes:
             stream = container.add_stream(
                 "aac", rate=SAMPLE_RATE, options={"aac_coder": "fast"}, layout="mono"
             )
-            stream.bit_rate = BIT_RATE
+            stream.cctx.bit_rate = BIT_RATE
             container.mux(stream.encode(frame))
             container.mux(stream.encode(None))
         return path.read_bytes()

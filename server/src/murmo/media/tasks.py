@@ -12,10 +12,13 @@ from murmo.profiles.models import Profile
 MIN_ORPHAN_AGE = timedelta(hours=1)
 """A file is stored before its row commits, so a young file may still get one."""
 BATCH_SIZE = 1000
+KEY_PREFIXES = ("audio/", "avatars/")
+"""The directory or bucket may also hold files that the server did not store."""
 
 
 async def delete_orphaned_files(context: Context) -> None:
-    keys = await context.files.list_keys(modified_before=get_system_time() - MIN_ORPHAN_AGE)
+    old_keys = await context.files.list_keys(modified_before=get_system_time() - MIN_ORPHAN_AGE)
+    keys = [key for key in old_keys if key.startswith(KEY_PREFIXES)]
     for start in range(0, len(keys), BATCH_SIZE):
         batch = keys[start : start + BATCH_SIZE]
         async with context.begin() as transaction:

@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from murmo.conversations.direct import require_reachable_peer
-from murmo.conversations.locking import LockedConversation, find_and_lock_conversation
+from murmo.conversations.locking import LockedConversation
 from murmo.core.context import Transaction
 from murmo.core.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
+from murmo.editions.building import recompute_edition_emotions
 from murmo.engines.emotion import Emotion
 from murmo.messages.access import get_readable_message
 from murmo.messages.enrichment import clear_enrichment, enrich_inline, queue_enrichment
@@ -25,7 +26,9 @@ async def lock_readable_message(
     locked = await lock_message(
         transaction, conversation_id=message.conversation_id, message_id=message_id
     )
-    if locked is None or user_id not in locked[0].member_ids:
+    # The user may have left, or left and joined again, before the lock was held.
+    readers = locked[0].get_readers(message.sequence) if locked else []
+    if locked is None or all(reader.user_id != user_id for reader in readers):
         raise NotFoundError(f"Message {message_id} does not exist.")
     if message.kind is MessageKind.SYSTEM:
         raise ForbiddenError(f"Message {message_id} is a system message.")
@@ -50,19 +53,20 @@ def require_recording(message: Message) -> None:
         raise InvalidInputError(f"Message {message.id} has no recording.")
 
 
-async def delete_quoting_summaries(transaction: Transaction, message: Message) -> None:
+async def delete_quoting_summaries(
+    transaction: Transaction, conversation: LockedConversation, bullet: dict[str, str]
+) -> None:
+    """Delete the summaries that have a bullet with all the JSON fields in `bullet`."""
     await transaction.session.execute(
         delete(Summary).where(
-            Summary.conversation_id == message.conversation_id,
-            Summary.bullets.contains([{"messageId": str(message.id)}]),
+            Summary.conversation_id == conversation.row.id, Summary.bullets.contains([bullet])
         )
     )
 
 
-async def erase_message(
+def erase_message(
     transaction: Transaction, conversation: LockedConversation, message: Message
 ) -> MessageResponse:
-    await delete_quoting_summaries(transaction, message)
     if message.audio_key is not None:
         transaction.delete_file(message.audio_key)
     message.deleted_at = transaction.get_time()
@@ -82,41 +86,58 @@ async def delete_message(
     require_sender(message, user_id)
     if message.deleted_at is not None:
         return MessageResponse.model_validate(message)
-    return await erase_message(transaction, conversation, message)
+    await delete_quoting_summaries(transaction, conversation, {"messageId": str(message.id)})
+    response = erase_message(transaction, conversation, message)
+    await recompute_edition_emotions(transaction, message)
+    return response
 
 
-async def erase_sent_messages(transaction: Transaction, sender_id: UUID) -> None:
-    """Delete everything that a user sent, also in conversations that they left."""
-    sent_messages = select(Message).where(
-        Message.sender_id == sender_id,
-        Message.kind != MessageKind.SYSTEM,
-        Message.deleted_at.is_(None),
+async def erase_sent_messages(
+    transaction: Transaction, conversation: LockedConversation, sender_id: UUID
+) -> None:
+    await delete_quoting_summaries(transaction, conversation, {"senderId": str(sender_id)})
+    messages = await transaction.session.scalars(
+        select(Message).where(
+            Message.conversation_id == conversation.row.id,
+            Message.sender_id == sender_id,
+            Message.kind != MessageKind.SYSTEM,
+            Message.deleted_at.is_(None),
+        )
     )
-    conversation_ids = await transaction.session.scalars(
-        sent_messages.with_only_columns(Message.conversation_id)
-        .distinct()
-        .order_by(Message.conversation_id)
-    )
-    for conversation_id in conversation_ids:
-        if conversation := await find_and_lock_conversation(transaction, conversation_id):
-            for message in await transaction.session.scalars(
-                sent_messages.where(Message.conversation_id == conversation_id)
-            ):
-                await erase_message(transaction, conversation, message)
+    for message in messages:
+        erase_message(transaction, conversation, message)
+
+
+def replace_reaction(message: Message, user_id: UUID, emoji: str | None) -> None:
+    """A user has at most one reaction on a message. None removes it."""
+    reactions = {key: value for key, value in message.reactions.items() if key != str(user_id)}
+    if emoji is not None:
+        reactions[str(user_id)] = emoji
+    message.reactions = reactions
 
 
 async def set_reaction(
     transaction: Transaction, message_id: UUID, emoji: str | None, *, user_id: UUID
 ) -> MessageResponse:
-    """A user has at most one reaction on a message. None removes it."""
     conversation, message = await lock_readable_message(transaction, message_id, user_id)
     require_not_deleted(message)
-    require_reachable_peer(conversation)
-    reactions = {key: value for key, value in message.reactions.items() if key != str(user_id)}
     if emoji is not None:
-        reactions[str(user_id)] = emoji
-    message.reactions = reactions
+        require_reachable_peer(conversation)
+    replace_reaction(message, user_id, emoji)
     return publish_change(transaction, conversation, message)
+
+
+async def erase_reactions(
+    transaction: Transaction, conversation: LockedConversation, user_id: UUID
+) -> None:
+    messages = await transaction.session.scalars(
+        select(Message).where(
+            Message.conversation_id == conversation.row.id, Message.reactions.has_key(str(user_id))
+        )
+    )
+    for message in messages:
+        replace_reaction(message, user_id, None)
+        publish_change(transaction, conversation, message)
 
 
 async def override_emotion(
@@ -128,7 +149,9 @@ async def override_emotion(
     message.emotion = emotion
     message.emotion_score = 1.0
     message.emotion_overridden = True
-    return publish_change(transaction, conversation, message)
+    response = publish_change(transaction, conversation, message)
+    await recompute_edition_emotions(transaction, message)
+    return response
 
 
 async def correct_transcript(
@@ -137,7 +160,9 @@ async def correct_transcript(
     conversation, message = await lock_readable_message(transaction, message_id, user_id)
     require_sender(message, user_id)
     require_recording(message)
-    await delete_quoting_summaries(transaction, message)
+    # A correction delivers new words, as a send does.
+    require_reachable_peer(conversation)
+    await delete_quoting_summaries(transaction, conversation, {"messageId": str(message.id)})
     clear_enrichment(message)
     finish_transcription(message, TranscriptStatus.DONE)
     message.transcript = transcript
@@ -159,12 +184,13 @@ async def transcribe_again(
     await context.rate_limiter.consume(rate, key=f"transcriptions:{user_id}")
     conversation, message = await lock_readable_message(transaction, message_id, user_id)
     require_recording(message)
+    # A retry keeps `content_version`, so a job that only missed its deadline still delivers.
     if language is not None:
         require_sender(message, user_id)
+        await delete_quoting_summaries(transaction, conversation, {"messageId": str(message.id)})
+        clear_enrichment(message)
     elif message.transcript_status in (TranscriptStatus.PENDING, TranscriptStatus.DONE):
         return MessageResponse.model_validate(message)
-    await delete_quoting_summaries(transaction, message)
-    clear_enrichment(message)
     language = language or message.source_language or conversation.get_member(user_id).language
     await start_transcription(transaction, message, language)
     return publish_change(transaction, conversation, message)

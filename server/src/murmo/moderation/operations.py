@@ -6,13 +6,14 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from murmo.accounts.models import Account, AccountSession
 from murmo.accounts.sessions import revoke_sessions
 from murmo.core.errors import NotFoundError
+from murmo.friendships.models import Friendship, FriendshipStatus
 from murmo.messages.models import Message
 from murmo.moderation.models import Report
 from murmo.profiles.models import Profile
@@ -74,9 +75,15 @@ async def lock_identified_account(session: AsyncSession, identifier: str) -> Acc
 
 
 async def suspend_account(session: AsyncSession, identifier: str, *, now: datetime) -> Account:
+    """Also cancel the account's pending friend requests, which may be the reported spam."""
     account = await lock_identified_account(session, identifier)
     account.suspended_at = account.suspended_at or now
     await revoke_sessions(session, AccountSession.account_id == account.id)
+    await session.execute(
+        update(Friendship)
+        .where(Friendship.from_id == account.id, Friendship.status == FriendshipStatus.PENDING)
+        .values(status=FriendshipStatus.CANCELLED)
+    )
     return account
 
 

@@ -1,6 +1,7 @@
 """Turns messages into bullets in the viewer's language."""
 
 import asyncio
+import re
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
@@ -29,9 +30,8 @@ def create_candidates(messages: Sequence[Message], names: Mapping[UUID, str]) ->
 
 def mentions_user(text: str, user: Profile) -> bool:
     first_name_terms = split_terms(user.display_name)[:1]
-    return f"@{user.handle}" in fold_text(text) or any(
-        term in first_name_terms for term in split_terms(text)
-    )
+    has_handle = re.search(rf"@{user.handle}\b", fold_text(text), re.ASCII) is not None
+    return has_handle or any(term in first_name_terms for term in split_terms(text))
 
 
 async def create_bullets(

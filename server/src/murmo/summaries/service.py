@@ -10,8 +10,9 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from murmo.conversations.locking import lock_conversation
+from murmo.conversations.models import Membership
 from murmo.core.context import Context, Transaction
-from murmo.core.errors import ErrorCode, InvalidInputError, RateLimitedError
+from murmo.core.errors import ErrorCode, InvalidInputError, NotFoundError, RateLimitedError
 from murmo.messages.access import select_readable_messages
 from murmo.messages.models import Message, MessageKind
 from murmo.moderation.queries import has_blocked
@@ -46,7 +47,8 @@ class SummaryInput:
 async def load_input(
     transaction: Transaction, conversation_id: UUID, request: SummaryRequest, user_id: UUID
 ) -> SummaryInput:
-    await lock_conversation(transaction, conversation_id, member_id=user_id)
+    if await transaction.session.get(Membership, (conversation_id, user_id)) is None:
+        raise NotFoundError(f"User {user_id} is in no conversation {conversation_id}.")
     statement = (
         select_readable_messages(user_id)
         .add_columns(has_blocked(user_id, Message.sender_id))
@@ -128,12 +130,12 @@ async def create_response(
 async def store_summary(
     transaction: Transaction, source: SummaryInput, bullets: Sequence[BulletResponse]
 ) -> Summary:
-    """Drop any bullet whose message was deleted or corrected while the engines ran."""
+    """Drop any bullet whose message changed or became unreadable while the engines ran."""
     versions = {message.id: message.content_version for message in source.messages}
     rows = await transaction.session.execute(
-        select(Message.id, Message.content_version).where(
-            Message.id.in_([bullet.message_id for bullet in bullets])
-        )
+        select_readable_messages(source.viewer.id)
+        .with_only_columns(Message.id, Message.content_version)
+        .where(Message.id.in_([bullet.message_id for bullet in bullets]))
     )
     unchanged_ids = {message_id for message_id, version in rows if versions[message_id] == version}
     summary = await find_summary(transaction, source) or Summary(
