@@ -1,10 +1,11 @@
 """The data that each row of the access tables runs against."""
 
 from dataclasses import dataclass, field
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from murmo.editions.building import build_editions
 from murmo.editions.weeks import Week
+from tests.support.calls import connect_phone
 from tests.support.people import send_request, upload_avatar
 
 ROLES = ("anonymous", "stranger", "removed", "member", "owner")
@@ -28,7 +29,9 @@ class Scenario:
             return {key: self.fill(value, role) for key, value in template.items()}
         if isinstance(template, list):
             return [self.fill(value, role) for value in template]
-        return template.format(role=role, **self.values) if isinstance(template, str) else template
+        if not isinstance(template, str):
+            return template
+        return template.format(role=role, new_id=uuid4(), **self.values)
 
 
 async def create_scenario(server):
@@ -101,3 +104,23 @@ async def add_editions(scenario):
         await build_edition(scenario, role)
     [edition] = (await scenario.users["owner"].call("GET", "/editions"))["items"]
     scenario.values["edition_id"] = edition["id"]
+
+
+async def add_call(scenario):
+    """A call in the group, which a further member started."""
+    caller = await scenario.server.create_friend(scenario.users["owner"])
+    path = f"/conversations/{scenario.values['group_id']}/members"
+    await scenario.users["owner"].call("POST", path, {"userId": caller.id})
+    phone = await connect_phone(caller)
+    call = await phone.start(scenario.values["group_id"])
+    scenario.values |= {"call_id": call["id"], "caller_peer_id": phone.peer_id}
+
+
+async def exchange_signals(scenario):
+    """The owner and the member signal each other from further devices."""
+    owner, member = [await connect_phone(scenario.users[role]) for role in ("owner", "member")]
+    call = await member.join(await owner.start(scenario.values["group_id"]))
+    signal = {"callId": call["id"], "toPeerId": member.peer_id, "sdp": "v=0"}
+    for event_name in ("call:offer", "call:answer", "call:ice"):
+        await owner.device.call(event_name, signal | {"candidate": "", "sdpMLineIndex": 0})
+        await member.device.wait_for_event(event_name)

@@ -1,7 +1,7 @@
 """Who may use each route and socket event. A new one needs a row here.
 
 A row runs as each role in turn, on a new `Scenario`. Its strings may hold the scenario's
-`{placeholders}` and `{role}`.
+`{placeholders}`, `{role}` and `{new_id}`.
 """
 
 from collections.abc import Callable
@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from tests.access.scenario import (
     PRIVATE_WORD,
     add_avatar,
+    add_call,
     add_editions,
     add_friend_of_owner,
     add_friendship_of_owner,
@@ -20,6 +21,7 @@ from tests.access.scenario import (
     add_request_from_owner,
     add_request_to_owner,
     build_edition,
+    exchange_signals,
 )
 from tests.support.people import create_png
 
@@ -34,6 +36,7 @@ MEMBERS = (UNAUTHORIZED, NOT_FOUND, NOT_FOUND, OK, OK)
 GROUP_OWNER = (UNAUTHORIZED, NOT_FOUND, NOT_FOUND, "not_owner", OK)
 SENDER = (UNAUTHORIZED, NOT_FOUND, NOT_FOUND, "not_sender", OK)
 PRIVATE_TO_OWNER = (UNAUTHORIZED, NOT_FOUND, NOT_FOUND, NOT_FOUND, OK)
+DEVICES_IN_CALL = (UNAUTHORIZED, NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND)
 
 
 @dataclass
@@ -60,6 +63,8 @@ MESSAGE = "/messages/{message_id}"
 RECORDING = "/messages/{recording_id}"
 FRIENDSHIP = "/friendships/{friendship_id}"
 NEW_MESSAGE = {"conversationId": "{group_id}", "clientId": "{role}", "text": PRIVATE_WORD}
+CALL_DEVICE = {"callId": "{call_id}", "peerId": "{new_id}"}
+SIGNAL = {"callId": "{call_id}", "toPeerId": "{caller_peer_id}"}
 
 ROUTES = {
     "GET /health": Rule(ANYONE),
@@ -138,6 +143,8 @@ ROUTES = {
     ),
     "GET /search": Rule(SIGNED_IN, f"/search?q={PRIVATE_WORD}"),
     "POST /conversations/{id}/summary": Rule(MEMBERS, f"{GROUP}/summary", prepare=add_history),
+    # Calls
+    "GET /calls": Rule(SIGNED_IN, prepare=add_call),
     # Notifications
     "PUT /push-token": Rule(SIGNED_IN, body={"token": "{role}"}),
     # Editions
@@ -152,6 +159,17 @@ CLIENT_EVENTS = {
     "conversation:read": Rule(MEMBERS, body={"conversationId": "{group_id}", "sequence": 3}),
     "conversation:activity": Rule(
         MEMBERS, body={"conversationId": "{group_id}", "activity": "typing"}
+    ),
+    "call:start": Rule(
+        MEMBERS, body={"conversationId": "{group_id}", "video": False, "peerId": "{new_id}"}
+    ),
+    "call:join": Rule(MEMBERS, body=CALL_DEVICE, prepare=add_call),
+    "call:update": Rule(MEMBERS, body=CALL_DEVICE, prepare=add_call),
+    "call:end": Rule(MEMBERS, body=CALL_DEVICE, prepare=add_call),
+    "call:offer": Rule(DEVICES_IN_CALL, body=SIGNAL | {"sdp": "v=0"}, prepare=add_call),
+    "call:answer": Rule(DEVICES_IN_CALL, body=SIGNAL | {"sdp": "v=0"}, prepare=add_call),
+    "call:ice": Rule(
+        DEVICES_IN_CALL, body=SIGNAL | {"candidate": "", "sdpMLineIndex": 0}, prepare=add_call
     ),
 }
 
@@ -169,4 +187,10 @@ SERVER_EVENTS = {
     "block:changed": Audience("PUT /blocks/{id}", {"owner"}),
     "edition:new": Audience(build_edition, {"owner"}),
     "edition:opened": Audience("PUT /editions/{id}/opened", {"owner"}),
+    "call:ring": Audience("call:start", {"member"}),
+    "call:state": Audience("call:start", {"member", "owner"}),
+    # A signal reaches one device in the call, and no other device of any user.
+    "call:offer": Audience(exchange_signals, set()),
+    "call:answer": Audience(exchange_signals, set()),
+    "call:ice": Audience(exchange_signals, set()),
 }

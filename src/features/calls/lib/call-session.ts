@@ -103,7 +103,7 @@ export class CallSession {
   hangUp(): void {
     const { callId } = this;
     const isUnanswered = this.target.ring && !this.mesh && this.phase !== 'ended';
-    if (callId && isUnanswered) this.options.realtime.notify('call:end', { callId });
+    if (callId && isUnanswered) this.options.realtime.notify('call:end', { callId, peerId: null });
     this.end('hungUp');
   }
 
