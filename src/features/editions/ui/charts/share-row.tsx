@@ -15,7 +15,7 @@ type ShareRowProps = EmotionShare & { largestShare: number; order: number };
 
 export function ShareRow({ emotion, share, percent, largestShare, order }: ShareRowProps) {
   const { t } = useTranslation('editions');
-  const { reveal } = useSlide();
+  const { reveal, isCompact } = useSlide();
   const label = useEmotionLabel()(emotion);
   const barStyle = useAnimatedStyle(() => ({
     width: `${(share / largestShare) * getStageProgress(reveal.get(), order) * 100}%`,
@@ -26,9 +26,9 @@ export function ShareRow({ emotion, share, percent, largestShare, order }: Share
       accessible
       role="listitem"
       aria-label={t('emotionPercent', { emotion: label, percent })}
-      style={styles.row}
+      style={[styles.row, isCompact && styles.compactRow]}
     >
-      <OrbFace emotion={emotion} size={28} />
+      <OrbFace emotion={emotion} size={isCompact ? 22 : 28} />
       <Text weight="semiBold" style={styles.label}>
         {label}
       </Text>
@@ -52,6 +52,7 @@ export function ShareRow({ emotion, share, percent, largestShare, order }: Share
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 39 },
+  compactRow: { minHeight: 29 },
   label: { minWidth: 74 },
   track: { flex: 1 },
   bar: { minWidth: 10, height: 10, borderRadius: radii.pill },

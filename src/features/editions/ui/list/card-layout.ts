@@ -4,8 +4,9 @@ import { radii } from '@/shared/theme';
 
 const NARROW_WIDTH = 360;
 
-export function useCardOrbSize(): number {
-  return useWindowDimensions().width < NARROW_WIDTH ? 56 : 80;
+export function useCardLayout(): { isNarrow: boolean; orbSize: number } {
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  return { isNarrow, orbSize: isNarrow ? 56 : 80 };
 }
 
 /** Shared by the card and its skeleton, so that nothing moves when the Editions arrive. */

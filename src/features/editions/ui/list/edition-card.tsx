@@ -10,7 +10,7 @@ import { getVoiceTime, type Edition } from '../../lib/edition';
 import { getMood, getWeekHeadlineKey } from '../../lib/headlines';
 import { getEmotionShares } from '../../lib/shares';
 import { ShareBar } from '../charts/share-bar';
-import { cardStyles, useCardOrbSize } from './card-layout';
+import { cardStyles, useCardLayout } from './card-layout';
 
 type EditionCardProps = { edition: Edition; onOpen: (edition: Edition) => void };
 
@@ -19,7 +19,7 @@ export const EditionCard = memo(function EditionCard({ edition, onOpen }: Editio
   const theme = useTheme();
   const styles = useStyles();
   const describeShares = useSharesText();
-  const orbSize = useCardOrbSize();
+  const { isNarrow, orbSize } = useCardLayout();
   const dates = useWeekDates(edition);
   const mood = getMood(edition);
   const shares = getEmotionShares(edition.emotionShares);
@@ -54,7 +54,7 @@ export const EditionCard = memo(function EditionCard({ edition, onOpen }: Editio
           <Text variant="headline" weight="black" style={styles.headline}>
             {headline}
           </Text>
-          <Text variant="secondary">{totals.join(' · ')}</Text>
+          <Text variant={isNarrow ? 'caption' : 'secondary'}>{totals.join(' · ')}</Text>
         </View>
         {edition.isNew ? (
           <Orb emotion={mood} size={orbSize} halo={false} />

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { createThemedStyles, spacing } from '@/shared/theme';
 import { Skeleton } from '@/shared/ui';
 
-import { cardStyles, useCardOrbSize } from './card-layout';
+import { cardStyles, useCardLayout } from './card-layout';
 
 export function EditionSkeletons({ count }: { count: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const orbSize = useCardOrbSize();
+  const { orbSize } = useCardLayout();
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
       {Array.from({ length: count }, (_, index) => (

@@ -10,10 +10,10 @@ import { getDirectionStyle } from '@/shared/lib/text-direction';
 import { pastels, radii, useTheme } from '@/shared/theme';
 import { Avatar, Button, PressableScale, Tag, Text } from '@/shared/ui';
 
+import { getPalette } from '../../lib/palette';
 import { Entrance } from '../viewer/entrance';
 import { useSlide, type SlideProps } from '../viewer/slide-context';
 import { EmptySlide, SlideHeadline } from '../viewer/slide-parts';
-import { getPalette } from '../../lib/palette';
 
 const CARD_PASTELS = [pastels.rose, pastels.butter, pastels.sky];
 const MAX_QUOTE_LINES = 5;
@@ -67,7 +67,7 @@ function HighlightCard({ highlight, index, onOpenMessage }: HighlightCardProps) 
         testID="highlight"
         accessibilityHint={t('openHint')}
         pressedScale={0.98}
-        style={[styles.card, { backgroundColor }]}
+        style={[styles.card, isCompact && styles.compactCard, { backgroundColor }]}
         onPress={() => onOpenMessage(message)}
       >
         <Text
@@ -105,10 +105,11 @@ function HighlightCard({ highlight, index, onOpenMessage }: HighlightCardProps) 
 }
 
 const styles = StyleSheet.create({
-  cards: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingBottom: 16 },
+  cards: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingBottom: 6 },
   tiltedLeft: { transform: [{ rotate: '-1.5deg' }] },
   tiltedRight: { transform: [{ rotate: '1.5deg' }] },
   card: { gap: 12, padding: 20, borderRadius: radii.sheet },
+  compactCard: { gap: 4, paddingVertical: 10, borderRadius: radii.bubble },
   source: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   avatar: { borderWidth: 1.5 },
   name: { flexShrink: 1, maxWidth: '50%' },

@@ -22,7 +22,7 @@ export function MomentsSlide({ edition: { topMoments, voiceCount }, onOpenMessag
     const reason = voiceCount === 0 ? 'noVoice' : 'removed';
     return (
       <EmptySlide
-        emotion="calm"
+        emotion="surprise"
         headline={t(`moments.${reason}Title`)}
         message={t(`moments.${reason}Message`)}
       />

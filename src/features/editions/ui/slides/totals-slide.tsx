@@ -52,6 +52,7 @@ type TotalProps = { value: number; unit: string; order: number; isMain?: boolean
 function Total({ value, unit, order, isMain = false }: TotalProps) {
   const { isCompact } = useSlide();
   const mainNumberStyle = isCompact ? styles.compactMainNumber : styles.mainNumber;
+  const detailVariant = isCompact ? 'caption' : 'secondary';
   return (
     <Entrance order={order} style={!isMain && styles.detail}>
       <SlideCard
@@ -68,7 +69,7 @@ function Total({ value, unit, order, isMain = false }: TotalProps) {
             style={isMain && mainNumberStyle}
           />
         </View>
-        <Text variant={isMain ? 'button' : 'secondary'} weight="bold">
+        <Text variant={isMain ? 'button' : detailVariant} weight="bold">
           {unit}
         </Text>
       </SlideCard>

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -11,7 +11,6 @@ import Animated, {
 import {
   Carousel,
   type CarouselAnimation,
-  type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +27,7 @@ import { ProgressBars } from './progress-bars';
 import type { SlideProps } from './slide-context';
 import { SlideFrame } from './slide-frame';
 import { SLIDES } from './slides';
+import { useSwipeGesture } from './use-swipe-gesture';
 
 const SLIDE_INDEXES = SLIDES.map((_, index) => index);
 const TRANSITION: CarouselAnimation = {
@@ -35,8 +35,6 @@ const TRANSITION: CarouselAnimation = {
   duration: 360,
   easing: Easing.out(Easing.cubic),
 };
-/** Larger than a waveform's scrub offset. A vertical drag scrolls the slide instead. */
-const SWIPE_OFFSET: [number, number] = [-12, 12];
 
 export function EditionViewer({ edition, onOpenMessage, onClose }: SlideProps) {
   const { t } = useTranslation(['editions', 'common']);
@@ -45,6 +43,7 @@ export function EditionViewer({ edition, onOpenMessage, onClose }: SlideProps) {
   const dates = useWeekDates(edition);
   const carousel = useRef<CarouselRef>(null);
   const progress = useSharedValue(0);
+  const { configureGesture, isSwipeRelease } = useSwipeGesture();
   useMarkOpened(edition);
 
   const backgrounds = SLIDES.map(({ pastel }) => getPalette(pastel, theme).background);
@@ -52,16 +51,12 @@ export function EditionViewer({ edition, onOpenMessage, onClose }: SlideProps) {
     backgroundColor: interpolateColor(progress.get(), SLIDE_INDEXES, backgrounds),
   }));
 
-  const configureGesture = useCallback((gesture: CarouselPanGesture) => {
-    gesture.activeOffsetX(SWIPE_OFFSET).failOffsetY(SWIPE_OFFSET);
-  }, []);
-
   function showSlide(index: number) {
     if (SLIDE_INDEXES.includes(index)) carousel.current?.scrollTo({ index });
   }
 
   function openMessage(message: Message) {
-    onOpenMessage(message);
+    if (!isSwipeRelease()) onOpenMessage(message);
   }
 
   return (
@@ -71,7 +66,12 @@ export function EditionViewer({ edition, onOpenMessage, onClose }: SlideProps) {
         <Text weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>
           {t('viewerTitle', { dates })}
         </Text>
-        <IconButton icon={X} label={t('common:close')} onPress={onClose} />
+        <IconButton
+          variant={theme.scheme === 'dark' ? 'muted' : 'surface'}
+          icon={X}
+          label={t('common:close')}
+          onPress={onClose}
+        />
       </View>
       <Carousel
         ref={carousel}
@@ -87,7 +87,9 @@ export function EditionViewer({ edition, onOpenMessage, onClose }: SlideProps) {
             index={index}
             progress={progress}
             pastel={pastel}
-            onStep={(step) => showSlide(index + step)}
+            onStep={(step) => {
+              if (!isSwipeRelease()) showSlide(index + step);
+            }}
           >
             <Content edition={edition} onOpenMessage={openMessage} onClose={onClose} />
           </SlideFrame>

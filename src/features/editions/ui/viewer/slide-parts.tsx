@@ -78,8 +78,9 @@ export function EmptySlide({ headline, message, emotion }: EmptySlideProps) {
 }
 
 const styles = StyleSheet.create({
-  headline: { marginTop: 10, marginBottom: 10 },
-  compactHeadline: { lineHeight: 33, marginBottom: 2 },
+  // The padding keeps descenders inside the box that `numberOfLines` clips to.
+  headline: { marginTop: 10, paddingBottom: 10 },
+  compactHeadline: { lineHeight: 33, paddingBottom: 3 },
   card: { padding: 20, borderRadius: radii.sheet },
   area: { flexGrow: 1 },
   drawing: { alignItems: 'center', justifyContent: 'center' },
