@@ -49,7 +49,7 @@ async def test_every_upload_is_served_as_aac_of_the_same_duration(
 
     response = await ben.request("GET", message["audioUrl"])
     with av.open(io.BytesIO(response.content)) as container:
-        assert container.streams.audio[0].codec.name == "aac"
+        assert container.streams.audio[0].cctx.codec.name == "aac"
         assert container.duration / av.time_base == pytest.approx(3, abs=0.15)
     assert response.headers["content-type"] == "audio/mp4"
     assert message["durationMs"] == pytest.approx(3000, abs=50)
