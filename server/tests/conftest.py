@@ -3,10 +3,16 @@
 import pytest
 
 from dev.databases import create_temporary_database
+from dev.logs import configure_development_logs
 from dev.test_models import install_test_models
 from murmo.engines.process_inference import ProcessInference
 from tests.support.server import start_server
 from tests.support.stand_ins import ScriptedInference
+
+
+def pytest_sessionstart():
+    # structlog's default tracebacks take seconds to render, on the server's event loop.
+    configure_development_logs()
 
 
 @pytest.fixture(scope="session")

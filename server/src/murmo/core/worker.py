@@ -14,6 +14,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import text
 
 from murmo.core.context import Context, get_system_time
+from murmo.core.database import CONNECT_TIMEOUT_SECONDS
 from murmo.core.jobs import ArgumentsT, Job, Queue
 from murmo.core.metrics import JOB_SECONDS, WAITING_JOBS
 
@@ -61,7 +62,15 @@ class Sweep:
 
 
 def create_job_queue(database_url: str) -> procrastinate.App:
-    connector = procrastinate.PsycopgConnector(conninfo=database_url, min_size=1, max_size=4)
+    connector = procrastinate.PsycopgConnector(
+        conninfo=database_url,
+        kwargs={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        min_size=1,
+        max_size=4,
+        timeout=CONNECT_TIMEOUT_SECONDS,
+        # The pool's backoff doubles until this timeout, and would delay recovery by minutes.
+        reconnect_timeout=CONNECT_TIMEOUT_SECONDS,
+    )
     return procrastinate.App(connector=connector)
 
 
@@ -77,9 +86,9 @@ def register_job_handler(context: Context, handler: JobHandler[Any]) -> None:
     context.job_queue.task(name=handler.job.name, retry=RETRY_STRATEGY)(run_job)
 
 
-async def consume_queue(context: Context, queue: Queue) -> None:
-    # Procrastinate's worker returns or raises when PostgreSQL is unreachable.
-    while True:
+async def consume_queue(context: Context, queue: Queue, stopping: asyncio.Event) -> None:
+    # Procrastinate's worker returns or raises when PostgreSQL is unreachable, even if cancelled.
+    while not stopping.is_set():
         try:
             await context.job_queue.run_worker_async(
                 queues=[queue],
@@ -143,10 +152,12 @@ async def run_worker(context: Context, sweeps: Sequence[Sweep]) -> AsyncIterator
             next_run_time=get_system_time(),
         )
     scheduler.start()
-    tasks = [asyncio.create_task(consume_queue(context, queue)) for queue in Queue]
+    stopping = asyncio.Event()
+    tasks = [asyncio.create_task(consume_queue(context, queue, stopping)) for queue in Queue]
     try:
         yield
     finally:
+        stopping.set()
         scheduler.shutdown(wait=False)
         for task in tasks:
             task.cancel()
