@@ -15,7 +15,7 @@ export async function startServer(
   const port = await getPort({ host: HOST });
   const url = `http://${HOST}:${port}`;
   const logFile = openSync(logPath, 'w');
-  const child = spawnPython(['-m', 'dev', '--temporary-database', '--no-demo-data'], {
+  const child = spawnPython(['-m', 'dev', '--temporary-database', '--no-demo-data', '--push'], {
     env: {
       ...process.env,
       HOST,
