@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 
+import { Notifications } from '@/features/notifications';
 import { AccountProvider, useSessionState } from '@/shared/session';
 
 import { NavigationRoot } from './navigation/navigation-root';
@@ -37,6 +38,7 @@ function SignedIn() {
       <SignedInProviders>
         <BottomSheetModalProvider>
           <SignedInStack />
+          <Notifications />
         </BottomSheetModalProvider>
       </SignedInProviders>
     </NavigationRoot>
