@@ -57,6 +57,16 @@ def upgrade() -> None:
         "messages",
         ["conversation_id", "created_at"],
         unique=False,
+        postgresql_include=[
+            "id",
+            "sequence",
+            "sender_id",
+            "kind",
+            "deleted_at",
+            "duration_ms",
+            "emotion",
+            "highlight_score",
+        ],
     )
     op.execute(
         """

@@ -125,3 +125,13 @@ async def test_a_repeated_upload_stores_one_file(server, ana, direct_id):
 
     assert second["id"] == first["id"]
     assert server.list_files() == files_before
+
+
+async def test_a_refused_upload_leaves_no_file(server, ana, ben, direct_id):
+    await ben.call("PUT", f"/blocks/{ana.id}")
+    files_before = server.list_files()
+
+    response = await ana.post_voice(direct_id)
+
+    assert get_error(response) == (403, "blocked")
+    assert server.list_files() == files_before

@@ -57,7 +57,7 @@ async def create_editions(
     transaction: Transaction, schedules: Sequence[EditionSchedule], week: Week
 ) -> list[Edition]:
     """Return an Edition for each user whose week had a message."""
-    messages = statistics.select_week_messages([item.user_id for item in schedules], week)
+    messages = statistics.select_week_messages(schedules, week)
     totals = await fetch_by_user(transaction, statistics.select_totals(messages))
     if not totals:
         return []
@@ -113,6 +113,8 @@ async def build_editions(transaction: Transaction, user_ids: Collection[UUID], w
         .with_for_update(skip_locked=True)
     )
     schedules = result.all()
+    if not schedules:
+        return 0
     editions = await create_editions(transaction, schedules, week)
     for edition in editions:
         transaction.session.add(edition)

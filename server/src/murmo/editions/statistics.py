@@ -2,7 +2,6 @@
 
 from collections.abc import Collection
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, DateTime, Select, SQLColumnExpression, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -39,13 +38,15 @@ def select_counted_messages() -> Statement:
     )
 
 
-def select_week_messages(user_ids: Collection[UUID], week: Week) -> Statement:
+def select_week_messages(schedules: Collection[EditionSchedule], week: Week) -> Statement:
     """The messages of these users' next Editions."""
     return (
         select_counted_messages()
         .join(EditionSchedule, EditionSchedule.user_id == Membership.user_id)
         .where(
-            Membership.user_id.in_(user_ids),
+            Membership.user_id.in_([schedule.user_id for schedule in schedules]),
+            # The constant bound lets the index skip earlier weeks.
+            Message.created_at >= min(schedule.starts_at for schedule in schedules),
             Message.created_at >= EditionSchedule.starts_at,
             Message.created_at < week.ends_at,
         )

@@ -32,7 +32,22 @@ class Message(Base):
         UniqueConstraint("conversation_id", "sequence"),
         UniqueConstraint("sender_id", "client_id"),
         Index(None, "conversation_id", "revision"),
-        Index(None, "conversation_id", "created_at"),
+        # Editions aggregate a week from this index alone.
+        Index(
+            None,
+            "conversation_id",
+            "created_at",
+            postgresql_include=[
+                "id",
+                "sequence",
+                "sender_id",
+                "kind",
+                "deleted_at",
+                "duration_ms",
+                "emotion",
+                "highlight_score",
+            ],
+        ),
         Index(None, "created_at", "id"),
         Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "parent_id", postgresql_where=text("parent_id IS NOT NULL")),

@@ -10,8 +10,8 @@ from sqlalchemy.exc import IntegrityError
 from murmo.conversations.direct import require_reachable_peer
 from murmo.conversations.locking import LockedConversation, lock_conversation
 from murmo.core.context import Context, Transaction
-from murmo.core.errors import ConflictError, ForbiddenError, NotFoundError
-from murmo.media.audio import convert_recording
+from murmo.core.errors import ApiError, ConflictError, ForbiddenError, NotFoundError
+from murmo.media.audio import Recording, convert_recording
 from murmo.messages.access import select_readable_messages
 from murmo.messages.enrichment import enrich_inline, queue_enrichment
 from murmo.messages.models import Message, MessageKind, TranscriptStatus
@@ -103,31 +103,50 @@ async def send_text(
         raise
 
 
+async def insert_voice(
+    transaction: Transaction,
+    request: SendVoiceRequest,
+    sender_id: UUID,
+    recording: Recording,
+    audio_key: str,
+) -> MessageResponse:
+    conversation = await lock_conversation(
+        transaction, request.conversation_id, member_id=sender_id
+    )
+    if duplicate := await find_duplicate(transaction, request, sender_id):
+        transaction.delete_file(audio_key)
+        return duplicate
+    message = await create_message(transaction, conversation, request, sender_id)
+    message.kind = MessageKind.VOICE
+    message.audio_key = audio_key
+    message.duration_ms = recording.duration_ms
+    message.waveform = recording.waveform
+    message.filter = request.filter
+    language = request.language or conversation.get_member(sender_id).language
+    await start_transcription(transaction, message, language)
+    # A pending message is notified when its transcription ends, with the transcript.
+    if message.transcript_status is not TranscriptStatus.PENDING:
+        await queue_message_notification(transaction, message.id)
+    return await append_message(transaction, conversation, message)
+
+
 async def send_voice(
     context: Context, request: SendVoiceRequest, audio_file: BinaryIO, *, sender_id: UUID
 ) -> MessageResponse:
     rate = context.settings.rate_limits.transcriptions_per_account
     await context.rate_limiter.consume(rate, key=f"transcriptions:{sender_id}")
-    recording = await asyncio.to_thread(convert_recording, audio_file)
-    audio_key = f"audio/{uuid4().hex}.m4a"
+    # A stranger is refused before any audio is decoded.
     async with context.begin() as transaction:
-        conversation = await lock_conversation(
-            transaction, request.conversation_id, member_id=sender_id
-        )
-        if duplicate := await find_duplicate(transaction, request, sender_id):
-            return duplicate
-        message = await create_message(transaction, conversation, request, sender_id)
-        # The file is stored after every check, so that a refusal leaves none, and before the
-        # commit, so that an acknowledged message always has its audio.
-        await context.files.save(audio_key, recording.m4a_content)
-        message.kind = MessageKind.VOICE
-        message.audio_key = audio_key
-        message.duration_ms = recording.duration_ms
-        message.waveform = recording.waveform
-        message.filter = request.filter
-        language = request.language or conversation.get_member(sender_id).language
-        await start_transcription(transaction, message, language)
-        # A pending message is notified when its transcription ends, with the transcript.
-        if message.transcript_status is not TranscriptStatus.PENDING:
-            await queue_message_notification(transaction, message.id)
-        return await append_message(transaction, conversation, message)
+        await lock_conversation(transaction, request.conversation_id, member_id=sender_id)
+    recording = await asyncio.to_thread(convert_recording, audio_file)
+    # The file is stored first, so that an acknowledged message always has its audio and a slow
+    # store never holds the conversation lock.
+    audio_key = f"audio/{uuid4().hex}.m4a"
+    await context.files.save(audio_key, recording.m4a_content)
+    try:
+        async with context.begin() as transaction:
+            return await insert_voice(transaction, request, sender_id, recording, audio_key)
+    except ApiError:
+        # After any other error the commit may have succeeded, so the orphan sweep decides.
+        await context.files.delete(audio_key)
+        raise

@@ -15,7 +15,7 @@ from murmo.messages.schemas import MessageResponse, SystemEvent
 
 COLUMN_NAMES = Message.__table__.columns.keys()
 
-# Every message runs this. One prebuilt statement takes half the time of the ORM's flush.
+# Every message runs this. It inserts and advances the conversation in one round trip.
 INSERTED = (
     insert(Message)
     .values({name: bindparam(f"new_{name}") for name in COLUMN_NAMES})
