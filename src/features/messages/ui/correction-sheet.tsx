@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     minHeight: 96,
     maxHeight: 180,
     marginVertical: 12,
+    paddingVertical: 0,
     textAlignVertical: 'top',
   },
 });
