@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { CallChip, JoinCallBanner } from '@/features/calls';
 import { Composer } from '@/features/composer';
 import { type Conversation, useConversationIdentity } from '@/features/conversations';
 import { type Message, useNextTrack } from '@/features/messages';
@@ -54,6 +55,7 @@ export function ConversationView({ conversation, params }: ConversationViewProps
     <MessageContext value={messageContext}>
       <Screen background="conversationBackground" aria-hidden={overlay?.type === 'menu'}>
         <ConversationHeader conversation={conversation} onSummarize={() => setSummary({})} />
+        <JoinCallBanner conversation={conversation} />
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           <ConversationBody
             conversation={conversation}
@@ -73,6 +75,7 @@ export function ConversationView({ conversation, params }: ConversationViewProps
                   />
                 )
               }
+              callChip={<CallChip conversation={conversation} />}
               onSent={handleSent}
             />
           ) : (
