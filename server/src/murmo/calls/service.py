@@ -109,7 +109,7 @@ async def start_call(
     conversation = await lock_conversation(
         transaction, request.conversation_id, member_id=caller.account_id
     )
-    await require_reachable_peer(transaction, conversation, caller.account_id)
+    require_reachable_peer(conversation)
     if call := await find_live_call(transaction, request.conversation_id):
         await admit_device(transaction, call, request, caller)
         return await advance_call(transaction, conversation, call)
@@ -139,7 +139,7 @@ async def join_call(
     is_overdue = call.state is CallState.RINGING and call.ring_expires_at <= transaction.get_time()
     if call.ended_at is not None or is_overdue:
         raise ConflictError(f"Call {call.id} has ended.", code=ErrorCode.CALL_ENDED)
-    await require_reachable_peer(transaction, conversation, caller.account_id)
+    require_reachable_peer(conversation)
     await admit_device(transaction, call, request, caller)
     return await advance_call(transaction, conversation, call)
 
