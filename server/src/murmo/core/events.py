@@ -35,7 +35,17 @@ class EventPublisher:
         # python-socketio broadcasts to everyone when the room list is empty.
         if not to:
             return
-        rooms = [get_user_room(user_id) for user_id in to]
+        await self._emit(event, payload, rooms=[get_user_room(user_id) for user_id in to])
+
+    async def publish_to_socket(
+        self, event: ServerEvent[PayloadT], payload: PayloadT, *, socket_id: str
+    ) -> None:
+        """Send `payload` to one device, whichever process holds its socket."""
+        await self._emit(event, payload, rooms=[socket_id])
+
+    async def _emit(
+        self, event: ServerEvent[PayloadT], payload: PayloadT, *, rooms: list[str]
+    ) -> None:
         data = payload.model_dump(mode="json")
         if self.relay is not None:
             self.relay.enqueue(event.name, data, rooms)
