@@ -1,6 +1,7 @@
 import { createContext, type PropsWithChildren, useEffect, useMemo } from 'react';
 
 import { useMessageSync } from '@/features/messages';
+import { useBlockedIds } from '@/features/moderation';
 import { useRequiredContext } from '@/shared/lib/required-context';
 import { useAccount } from '@/shared/session';
 
@@ -12,6 +13,8 @@ export function ConversationsProvider({ children }: PropsWithChildren) {
   const account = useAccount();
   const messages = useMessageSync();
   const sync = useMemo(() => new ConversationSync(account, messages), [account, messages]);
+  const blockedIds = useBlockedIds();
+  useEffect(() => sync.setBlockedIds(blockedIds), [sync, blockedIds]);
   useEffect(() => sync.start(), [sync]);
 
   return <ConversationsContext value={sync}>{children}</ConversationsContext>;

@@ -1,4 +1,4 @@
-import { CONVERSATION_ID as conversationId, OWN_ID } from '@test/builders';
+import { CONVERSATION_ID as conversationId, OWN_ID, PEER_ID } from '@test/builders';
 import { FakeServer } from '@test/fake-server';
 import { advanceTime, startTestClient } from '@test/test-client';
 
@@ -63,6 +63,15 @@ describe('while connected', () => {
     server.postMessage(conversationId, { kind: 'system', systemEvent: { type: 'call_missed' } });
 
     expect(client.getConversation().unreadCount).toBe(0);
+  });
+
+  test("a blocked sender's message changes neither the count nor the emotion", async () => {
+    const { server, client } = await setUp();
+    client.conversations.setBlockedIds(new Set([PEER_ID]));
+
+    server.postMessage(conversationId, { emotion: 'anger' });
+
+    expect(client.getConversation()).toMatchObject({ unreadCount: 0, emotion: 'neutral' });
   });
 
   test('a read on another device clears the count', async () => {

@@ -10,6 +10,7 @@ import {
   applyMessage,
   applyReadPosition,
   type Conversation,
+  type Reader,
   sortConversations,
 } from './conversation';
 import { ConversationCache, getDetailKey, LIST_KEY } from './conversation-cache';
@@ -25,6 +26,7 @@ const PREFETCHED_TIMELINE_COUNT = 10;
 export class ConversationSync {
   readonly cache: ConversationCache;
   private readonly reads: ReadQueue;
+  private readonly reader: Reader;
   private readonly refreshes = new TaskRunner(async (id) => void (await this.fetchDetail(id)));
   private readonly listRefreshes = new TaskRunner(() => this.refreshList());
   /** Counts each conversation's events, to detect those that arrive during a request. */
@@ -37,6 +39,7 @@ export class ConversationSync {
   ) {
     this.cache = new ConversationCache(account.queryClient);
     this.reads = new ReadQueue(account);
+    this.reader = { accountId: account.accountId, blockedIds: new Set() };
   }
 
   start(): () => void {
@@ -60,6 +63,7 @@ export class ConversationSync {
       realtime.on('profile:changed', ({ userId, user }) => {
         if (userId === this.account.accountId || !user) this.listRefreshes.schedule('list');
       }),
+      realtime.on('block:changed', () => this.listRefreshes.schedule('list')),
       realtime.onResync(() => {
         this.refreshes.retryAll();
         this.listRefreshes.retryAll();
@@ -91,6 +95,11 @@ export class ConversationSync {
     else this.storeSnapshot(snapshot);
   };
 
+  /** Messages from these users count for neither the unread count nor the emotion. */
+  setBlockedIds(blockedIds: ReadonlySet<string>): void {
+    this.reader.blockedIds = blockedIds;
+  }
+
   /** Fetches one conversation again, and retries until that succeeds. */
   refresh(conversationId: string): void {
     this.countEvent(conversationId, { isVersioned: false });
@@ -120,8 +129,8 @@ export class ConversationSync {
     if (!current) return this.refreshes.schedule(conversationId);
     if (revision <= current.revision) return;
 
-    const updated = applyMessage(current, message, this.account.accountId);
-    const emotion = this.messages.getEmotion(conversationId, revision);
+    const updated = applyMessage(current, message, this.reader);
+    const emotion = this.messages.getEmotion(conversationId, revision, this.reader.blockedIds);
     if (revision === current.revision + 1 && emotion && !message.deletedAt) {
       this.cache.set(conversationId, { ...updated, emotion, revision });
     } else {
@@ -139,7 +148,7 @@ export class ConversationSync {
   private applyQueuedRead(conversation: Conversation): Conversation {
     const sequence = this.reads.getPosition(conversation.id);
     const cachedMessages = this.messages.timelines.get(conversation.id, 'latest')?.messages ?? [];
-    return applyReadPosition(conversation, sequence, cachedMessages, this.account.accountId);
+    return applyReadPosition(conversation, sequence, cachedMessages, this.reader);
   }
 
   /** Returns what to cache for `snapshot`. If it is outdated, a newer one is requested. */
@@ -153,7 +162,7 @@ export class ConversationSync {
     // An event that followed a revision gap is already in the preview, and a refresh is pending.
     const preview = current?.lastMessage;
     const isPreviewNewer = preview && preview.revision > snapshot.revision;
-    const result = isPreviewNewer ? applyMessage(merged, preview, this.account.accountId) : merged;
+    const result = isPreviewNewer ? applyMessage(merged, preview, this.reader) : merged;
     return replaceEqualDeep(current, result);
   }
 

@@ -6,8 +6,14 @@ export type Conversation = Schemas['ConversationResponse'];
 /** The server stops counting here. */
 export const MAX_UNREAD_COUNT = 1000;
 
-export function countsAsUnread(message: Message, accountId: string): boolean {
-  return message.senderId !== accountId && message.kind !== 'system' && !message.deletedAt;
+export interface Reader {
+  accountId: string;
+  blockedIds: ReadonlySet<string>;
+}
+
+function countsAsUnread({ senderId, kind, deletedAt }: Message, reader: Reader): boolean {
+  if (senderId === reader.accountId || reader.blockedIds.has(senderId)) return false;
+  return kind !== 'system' && !deletedAt;
 }
 
 /** Returns the conversations of the Chats list: pinned first, then by latest message. */
@@ -28,14 +34,14 @@ export function sortConversations(conversations: readonly Conversation[]): Conve
 export function applyMessage(
   conversation: Conversation,
   message: Message,
-  accountId: string,
+  reader: Reader,
 ): Conversation {
   const { lastMessage, lastSequence, lastReadSequence, unreadCount } = conversation;
   if (message.sequence <= lastSequence) {
     const isPreview = lastMessage?.id === message.id && lastMessage.revision < message.revision;
     return isPreview ? { ...conversation, lastMessage: message } : conversation;
   }
-  const isUnread = message.sequence > lastReadSequence && countsAsUnread(message, accountId);
+  const isUnread = message.sequence > lastReadSequence && countsAsUnread(message, reader);
   return {
     ...conversation,
     hidden: false,
@@ -54,13 +60,13 @@ export function applyReadPosition(
   conversation: Conversation,
   sequence: number,
   cachedMessages: readonly Message[],
-  accountId: string,
+  reader: Reader,
 ): Conversation {
   const { lastReadSequence, lastSequence, unreadCount } = conversation;
   if (sequence <= lastReadSequence) return conversation;
   const readCount = cachedMessages
     .filter((message) => message.sequence > lastReadSequence && message.sequence <= sequence)
-    .filter((message) => countsAsUnread(message, accountId)).length;
+    .filter((message) => countsAsUnread(message, reader)).length;
   return {
     ...conversation,
     lastReadSequence: sequence,

@@ -8,7 +8,7 @@ import type { Account } from '@/shared/session';
 import { fetchMessagePage, type PageQuery } from '../api/fetch-message-page';
 import { type Message, pickLatestRevision } from './message';
 import { EMOTION_MESSAGE_COUNT, getEmotionSources, getRecentEmotion } from './recent-emotion';
-import { applyCatchUp, applyMessage, extendTimeline, mergeFirstPage } from './timeline';
+import { applyCatchUp, applyMessage, extendTimeline, mergeFirstPage, PAGE_SIZE } from './timeline';
 import { type Anchor, getTimelineKey, TimelineCache } from './timeline-cache';
 
 const CATCH_UP_PAGE_SIZE = 200;
@@ -99,8 +99,10 @@ export class MessageSync {
   /** Extends a timeline by one page. */
   async loadPage(conversationId: string, anchor: Anchor, side: 'before' | 'after'): Promise<void> {
     const edgeIndex = side === 'before' ? 0 : -1;
-    const edge = this.timelines.get(conversationId, anchor)?.messages.at(edgeIndex)?.sequence;
-    if (edge === undefined) return;
+    const current = this.timelines.get(conversationId, anchor);
+    const hasMore = side === 'before' ? current?.hasOlder : current?.hasNewer;
+    const edge = current?.messages.at(edgeIndex)?.sequence;
+    if (!hasMore || edge === undefined) return;
     const page = await this.fetchPage(conversationId, { [side]: edge });
     const bounds = side === 'before' ? { hasOlder: page.hasOlder } : { hasNewer: page.hasNewer };
     this.timelines.update(conversationId, anchor, (timeline) => {
@@ -110,12 +112,19 @@ export class MessageSync {
   }
 
   /** Returns the conversation's emotion at `revision`, or undefined if the cache cannot tell. */
-  getEmotion(conversationId: string, revision: number): Schemas['Emotion'] | undefined {
+  getEmotion(
+    conversationId: string,
+    revision: number,
+    blockedIds: ReadonlySet<string>,
+  ): Schemas['Emotion'] | undefined {
     const timeline = this.timelines.get(conversationId, 'latest');
     if (timeline?.revision !== revision) return undefined;
-    const sourceCount = getEmotionSources(timeline.messages).length;
-    if (timeline.hasOlder && sourceCount < EMOTION_MESSAGE_COUNT) return undefined;
-    return getRecentEmotion(timeline.messages);
+    const messages = timeline.messages
+      .slice(-PAGE_SIZE)
+      .filter(({ senderId }) => !blockedIds.has(senderId));
+    const hasOlder = timeline.hasOlder || timeline.messages.length > PAGE_SIZE;
+    if (hasOlder && getEmotionSources(messages).length < EMOTION_MESSAGE_COUNT) return undefined;
+    return getRecentEmotion(messages);
   }
 
   private async fetchPage(conversationId: string, query: PageQuery) {
