@@ -2,11 +2,12 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Sequence
+from datetime import date
 from io import BytesIO
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZipFile
 
-from pydantic import BaseModel
+from pydantic import BaseModel, RootModel
 from sqlalchemy import select
 
 from murmo.accounts.export_schemas import ExportedAccount, ExportedConversation
@@ -14,6 +15,8 @@ from murmo.accounts.models import Account
 from murmo.conversations.locking import list_members
 from murmo.conversations.models import Conversation, Membership
 from murmo.core.context import Context, Transaction
+from murmo.editions.schemas import EditionResponse
+from murmo.editions.service import list_editions
 from murmo.friendships.people import list_friend_requests, list_friends
 from murmo.messages.access import select_readable_messages
 from murmo.messages.models import Message
@@ -23,6 +26,7 @@ from murmo.profiles.queries import get_own_profile, list_users
 from murmo.profiles.schemas import ProfileResponse
 
 MESSAGE_BATCH_SIZE = 200
+EDITION_BATCH_SIZE = 50
 
 
 class ArchiveBuffer(BytesIO):
@@ -91,10 +95,24 @@ class ArchiveWriter:
             self._archive.writestr("account.json", encode_json(account))
             if account.profile.avatar_url is not None:
                 await self._write_file("avatar.jpg", account.profile.avatar_url.removeprefix("/"))
+            self._archive.writestr("editions.json", encode_json(await self._read_editions()))
             for conversation_id in await self._list_conversation_ids():
                 async for chunk in self._stream_conversation(conversation_id):
                     yield chunk
         yield self._buffer.take_chunk()
+
+    async def _read_editions(self) -> RootModel[list[EditionResponse]]:
+        editions: list[EditionResponse] = []
+        before: date | None = None
+        while True:
+            async with self._context.begin() as transaction:
+                page = await list_editions(
+                    transaction, user_id=self._user_id, before=before, limit=EDITION_BATCH_SIZE
+                )
+            editions.extend(page.items)
+            if page.next_cursor is None:
+                return RootModel[list[EditionResponse]](editions)
+            before = date.fromisoformat(page.next_cursor)
 
     async def _list_conversation_ids(self) -> list[UUID]:
         async with self._context.begin() as transaction:
