@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  Easing,
   interpolateColor,
   useAnimatedStyle,
   useSharedValue,
@@ -16,7 +15,6 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Message } from '@/features/messages';
-import { playHaptic } from '@/shared/lib/haptics';
 import { spacing, useTheme } from '@/shared/theme';
 import { IconButton, Text } from '@/shared/ui';
 
@@ -27,14 +25,10 @@ import { ProgressBars } from './progress-bars';
 import type { SlideProps } from './slide-context';
 import { SlideFrame } from './slide-frame';
 import { SLIDES } from './slides';
-import { useSwipeGesture } from './use-swipe-gesture';
+import { SLIDE_TIMING, useSwipeGesture } from './use-swipe-gesture';
 
 const SLIDE_INDEXES = SLIDES.map((_, index) => index);
-const TRANSITION: CarouselAnimation = {
-  type: 'timing',
-  duration: 360,
-  easing: Easing.out(Easing.cubic),
-};
+const TRANSITION: CarouselAnimation = { type: 'timing', ...SLIDE_TIMING };
 
 export function EditionViewer({ edition, onOpenMessage, onClose }: SlideProps) {
   const { t } = useTranslation(['editions', 'common']);
@@ -43,7 +37,7 @@ export function EditionViewer({ edition, onOpenMessage, onClose }: SlideProps) {
   const dates = useWeekDates(edition);
   const carousel = useRef<CarouselRef>(null);
   const progress = useSharedValue(0);
-  const { configureGesture, isSwipeRelease } = useSwipeGesture();
+  const { scrollOffset, configureGesture, isSwipeRelease } = useSwipeGesture();
   useMarkOpened(edition);
 
   const backgrounds = SLIDES.map(({ pastel }) => getPalette(pastel, theme).background);
@@ -77,11 +71,12 @@ export function EditionViewer({ edition, onOpenMessage, onClose }: SlideProps) {
         ref={carousel}
         data={SLIDES}
         loop={false}
+        overscrollEnabled={false}
+        scrollOffsetValue={scrollOffset}
         progress={progress}
         animation={TRANSITION}
         style={styles.carousel}
         onConfigurePanGesture={configureGesture}
-        onSnapToItem={() => playHaptic('selection')}
         renderItem={({ item: { pastel, Content }, index }) => (
           <SlideFrame
             index={index}

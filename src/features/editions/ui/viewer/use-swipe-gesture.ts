@@ -1,13 +1,19 @@
 import { useCallback } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { useWindowDimensions } from 'react-native';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { CarouselPanGesture } from 'react-native-reanimated-carousel';
+
+export const SLIDE_TIMING = { duration: 360, easing: Easing.out(Easing.cubic) };
 
 /** Larger than a waveform's scrub offset. A vertical drag scrolls the slide instead. */
 const SWIPE_OFFSET: [number, number] = [-12, 12];
 const RELEASE_WINDOW_MS = 150;
 
-/** A slide moves with the pointer, so the release that ends a swipe can also register as a press. */
+/** Configures the swipe of a carousel that is as wide as the window. */
 export function useSwipeGesture() {
+  const slideWidth = Math.round(useWindowDimensions().width);
+  const scrollOffset = useSharedValue(0);
+  const draggedOffset = useSharedValue(0);
   const swipeEndTime = useSharedValue(0);
 
   const configureGesture = useCallback(
@@ -15,14 +21,25 @@ export function useSwipeGesture() {
       gesture
         .activeOffsetX(SWIPE_OFFSET)
         .failOffsetY(SWIPE_OFFSET)
-        .onEnd(() => {
+        .onUpdate(() => {
+          'worklet';
+          draggedOffset.set(scrollOffset.get());
+        })
+        .onEnd(({ translationX }) => {
           'worklet';
           swipeEndTime.set(Date.now());
+          // The carousel pages by velocity alone, and would undo a long drag that ends at rest.
+          if (Math.abs(translationX) > slideWidth / 2) {
+            const nearestOffset = Math.round(draggedOffset.get() / slideWidth) * slideWidth;
+            scrollOffset.set(withTiming(nearestOffset, SLIDE_TIMING));
+          }
         });
     },
-    [swipeEndTime],
+    [draggedOffset, scrollOffset, slideWidth, swipeEndTime],
   );
 
+  // A slide moves with the pointer, so the release that ends a swipe can also register as a press.
   const isSwipeRelease = () => Date.now() - swipeEndTime.get() < RELEASE_WINDOW_MS;
-  return { configureGesture, isSwipeRelease };
+
+  return { scrollOffset, configureGesture, isSwipeRelease };
 }
