@@ -94,14 +94,14 @@ async def test_the_timeline_follows_local_days(server, ana, direct_id):
     ]
 
 
-async def test_news_is_highlighted_before_small_talk(ana, ben, group_id):
+async def test_news_is_highlighted_and_small_talk_is_not(ana, ben, group_id):
     news = await ben.send_text(group_id, "We are getting married on Saturday in Porto!")
     for _ in range(4):
         await ben.send_text(group_id, "ok")
 
     [edition] = await build_at(ana)
 
-    assert edition["highlights"][0] == {"message": news, "groupName": "Lisbon trip"}
+    assert edition["highlights"] == [{"message": news, "groupName": "Lisbon trip"}]
 
 
 async def test_reading_queues_highlights_for_the_viewers_language(server, ana, ben, direct_id):

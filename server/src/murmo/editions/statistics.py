@@ -105,7 +105,8 @@ def select_top_participants(messages: Statement) -> Statement:
 
 
 def select_highlights(messages: Statement) -> Statement:
-    statement = messages.add_columns(Message.id).where(Message.highlight_score.is_not(None))
+    """Small talk scores 0, and is never a highlight."""
+    statement = messages.add_columns(Message.id).where(Message.highlight_score > 0)
     return select_top_rows(
         statement, Message.highlight_score.desc(), Message.created_at.desc(), limit=HIGHLIGHT_COUNT
     )
