@@ -13,8 +13,8 @@ import {
   allowPush,
   getBanner,
   launchFromPush,
+  openConnectedApp,
   waitForPush,
-  waitUntilLoaded,
 } from './support/notifications';
 import { getButton, getChat, getPersonRow, setPreferences } from './support/people';
 
@@ -26,7 +26,7 @@ async function createFriends() {
 
 test('a banner shows a new message and opens its conversation', async ({ openApp }) => {
   const { mira, kenji, chat } = await createFriends();
-  const page = await waitUntilLoaded(await openApp(mira));
+  const page = await openConnectedApp(openApp, mira);
 
   await sendText(kenji, chat, 'Dinner is at eight');
   await getBanner(page).getByText('Dinner is at eight').click();
@@ -38,7 +38,7 @@ test('a banner shows a new message and opens its conversation', async ({ openApp
 test('a banner shows the translation', async ({ openApp }) => {
   const { mira, chat, kenji } = await createFriends();
   await callApi(kenji, 'PUT', '/profile', { language: 'pt' });
-  const page = await waitUntilLoaded(await openApp(mira));
+  const page = await openConnectedApp(openApp, mira);
   await sendText(kenji, chat, 'O jantar está pronto, pode descer agora.');
   await expect(getChat(page, 'Kenji Sato')).toContainText(/dinner/i, { timeout: 60_000 });
 
@@ -49,7 +49,7 @@ test('a banner shows the translation', async ({ openApp }) => {
 
 test('a banner shows the transcript of a voice message', async ({ openApp }) => {
   const { mira, kenji, chat } = await createFriends();
-  const page = await waitUntilLoaded(await openApp(mira));
+  const page = await openConnectedApp(openApp, mira);
   await sendVoice(kenji, chat, 'Good morning my friend');
   await expect(getChat(page, 'Kenji Sato')).toContainText(/morning/i, { timeout: 60_000 });
 
@@ -60,7 +60,7 @@ test('a banner shows the transcript of a voice message', async ({ openApp }) => 
 
 test('the conversation on screen shows no banner', async ({ openApp }) => {
   const { mira, kenji, chat } = await createFriends();
-  const page = await openConversation(await waitUntilLoaded(await openApp(mira)), 'Kenji Sato');
+  const page = await openConversation(await openConnectedApp(openApp, mira), 'Kenji Sato');
 
   await sendText(kenji, chat, 'Dinner is at eight');
 
@@ -71,7 +71,7 @@ test('the conversation on screen shows no banner', async ({ openApp }) => {
 test('a muted conversation shows no banner', async ({ openApp }) => {
   const { mira, kenji, chat } = await createFriends();
   await setPreferences(mira, chat, { muted: true });
-  const page = await waitUntilLoaded(await openApp(mira));
+  const page = await openConnectedApp(openApp, mira);
 
   await sendText(kenji, chat, 'Dinner is at eight');
 
@@ -81,7 +81,7 @@ test('a muted conversation shows no banner', async ({ openApp }) => {
 
 test('an upward swipe dismisses a banner without opening it', async ({ openApp }) => {
   const { mira, kenji, chat } = await createFriends();
-  const page = await waitUntilLoaded(await openApp(mira));
+  const page = await openConnectedApp(openApp, mira);
   await sendText(kenji, chat, 'Dinner is at eight');
   await getBanner(page).hover();
   const { x, y, height } = (await getBanner(page).boundingBox())!;
@@ -97,7 +97,7 @@ test('an upward swipe dismisses a banner without opening it', async ({ openApp }
 
 test('a banner opens a friend request', async ({ openApp }) => {
   const [mira, kenji] = [await createUser('Mira Kova'), await createUser('Kenji Sato')];
-  const page = await waitUntilLoaded(await openApp(mira));
+  const page = await openConnectedApp(openApp, mira);
 
   await sendFriendRequest(kenji, mira);
   await getBanner(page).getByText('Sent you a friend request').click();
@@ -113,7 +113,7 @@ test('a push shows a banner while the socket is down', async ({ openApp }) => {
       await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
     },
   });
-  await waitUntilLoaded(page);
+  await expect(getChat(page, 'Kenji Sato')).toBeVisible();
 
   await sendText(kenji, chat, 'Dinner is at eight');
   const notification = await waitForPush(mira.id, 'message');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { capture, createUser, expect, sendFriendRequest, sendText, test } from '../support';
 import { createTripGroup, openConversation } from '../support/messages';
-import { getBanner, waitUntilLoaded } from '../support/notifications';
+import { getBanner, openConnectedApp } from '../support/notifications';
 import { openTab } from '../support/people';
 
 const BANNER_DURATION_MS = 6000;
@@ -25,7 +25,7 @@ async function captureBanner(page: Page, text: string, name: string): Promise<vo
 
 test('Banners of each kind', async ({ openApp }) => {
   const { mira, lucia, kenji, group } = await createTripGroup();
-  const page = await waitUntilLoaded(await openApp(mira, { beforeLoad: keepBanners }));
+  const page = await openConnectedApp(openApp, mira, keepBanners);
 
   await sendFriendRequest(await createUser('Maximiliane von Hohenberg-Falkenstein'), mira);
   await captureBanner(page, 'friend request', 'banner-friend-request');

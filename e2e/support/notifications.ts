@@ -3,7 +3,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { PushNotification } from '@/shared/services/push';
 
 import { callApi } from './api';
+import type { OpenAppOptions } from './app';
 import { getTab } from './people';
+import type { TestUser } from './users';
 
 export function getBanner(page: Page): Locator {
   return page.getByRole('button', { name: /^Notification\./ });
@@ -34,9 +36,30 @@ export async function waitForPush(token: string, kind: string): Promise<PushNoti
   return (await findNotification())!;
 }
 
-/** Waits for the first requests, since banners need the profile. */
-export async function waitUntilLoaded(page: Page): Promise<Page> {
+/** Socket.IO's packet that accepts a handshake. */
+const CONNECT_PACKET_PREFIX = '40';
+
+async function waitForSocket(page: Page): Promise<void> {
+  const socket = await page.waitForEvent('websocket', (item) => item.url().includes('socket.io'));
+  await socket.waitForEvent('framereceived', ({ payload }) =>
+    String(payload).startsWith(CONNECT_PACKET_PREFIX),
+  );
+}
+
+/** Opens the app and waits for its socket and its profile, which banners need. */
+export async function openConnectedApp(
+  openApp: (user: TestUser, options: OpenAppOptions) => Promise<Page>,
+  user: TestUser,
+  beforeLoad?: OpenAppOptions['beforeLoad'],
+): Promise<Page> {
+  let startUp: Promise<unknown> | undefined;
+  const page = await openApp(user, {
+    async beforeLoad(blankPage) {
+      await beforeLoad?.(blankPage);
+      startUp = Promise.all([waitForSocket(blankPage), blankPage.waitForResponse(/\/profile$/)]);
+    },
+  });
+  await startUp;
   await expect(getTab(page, 'Chats')).toBeVisible();
-  await page.waitForLoadState('networkidle');
   return page;
 }
