@@ -12,10 +12,18 @@ from murmo.calls.leases import keep_leases
 from murmo.core.context import Services
 from murmo.core.settings import Settings
 from murmo.core.worker import run_worker
-from murmo.engines.language_detection import load_identifier
+from murmo.engines.emotion import detect_emotion
+from murmo.engines.languages import ENGLISH
 from murmo.revocations import watch_revocations
 from murmo.runtime import create_context, open_context
 from murmo.sockets import SocketEndpoint, create_socket_server
+
+
+def load_inline_models(services: Services) -> None:
+    """These run on the event loop, which the first message would otherwise block."""
+    text = "Good morning, the train leaves at seven."
+    services.inference.detect_language(text, ENGLISH)
+    detect_emotion(text, text)
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
@@ -37,8 +45,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
             stack.callback(asyncio.create_task(keep_leases(context, socket_server)).cancel)
             if settings.run_worker:
                 await stack.enter_async_context(run_worker(context, features.SWEEPS))
-            else:
-                await asyncio.to_thread(load_identifier)
+            await asyncio.to_thread(load_inline_models, services)
             stack.push_async_callback(socket_endpoint.finish_events)
             yield
 
