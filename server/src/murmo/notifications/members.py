@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import SQLColumnExpression, select
 
 from murmo.conversations.models import Conversation, Membership
 from murmo.core.context import Transaction
@@ -13,7 +13,7 @@ from murmo.profiles.models import Profile
 
 async def list_recipients(
     transaction: Transaction,
-    *conditions: ColumnElement[bool],
+    *conditions: SQLColumnExpression[bool],
     conversation_id: UUID,
     sender_id: UUID,
 ) -> list[Profile]:

@@ -102,9 +102,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   badge: {
     position: 'absolute',
-    right: -5,
-    bottom: -4,
-    padding: 4,
+    right: -6,
+    bottom: -7,
+    padding: 3,
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.surface,
