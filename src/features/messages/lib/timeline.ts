@@ -53,6 +53,19 @@ export function coversSequence({ messages, hasOlder, hasNewer }: Timeline, seque
   );
 }
 
+/** Adds side-loaded parents. One that the range holds is dropped, since its copy may be older. */
+function withParents(timeline: Timeline, incoming: readonly Message[]): Timeline {
+  const messageIds = new Set(timeline.messages.map(({ id }) => id));
+  const parents = [...Object.values(timeline.parents), ...incoming];
+  return {
+    ...timeline,
+    parents: upsertParents(
+      {},
+      parents.filter(({ id }) => !messageIds.has(id)),
+    ),
+  };
+}
+
 function applyChanges(timeline: Timeline, changes: readonly Message[]): Timeline {
   const changesInRange = changes.filter(({ sequence }) => coversSequence(timeline, sequence));
   const changedParents = changes.filter(({ id }) => id in timeline.parents);
@@ -88,7 +101,7 @@ export function applyCatchUp(timeline: Timeline, page: MessagePage, afterRevisio
 
   const coveredRevision = page.nextCursor === null ? page.revision : Number(page.nextCursor);
   return withRevision(
-    { ...changed, parents: upsertParents(changed.parents, page.parents) },
+    withParents(changed, page.parents),
     Math.min(Math.max(timeline.revision, coveredRevision), page.revision),
   );
 }
@@ -110,9 +123,11 @@ export function extendTimeline(
     ...timeline,
     ...bounds,
     messages: upsertMessages(timeline.messages, page.items),
-    parents: upsertParents(timeline.parents, page.parents),
   };
-  return withRevision(extended, Math.min(timeline.revision, page.revision));
+  return withRevision(
+    withParents(extended, page.parents),
+    Math.min(timeline.revision, page.revision),
+  );
 }
 
 /** Merges the first page of a timeline with its cached version, if there is one. */
