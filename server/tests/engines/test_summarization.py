@@ -105,6 +105,18 @@ def test_a_name_inside_another_word_does_not_address_the_viewer():
     assert request not in summarize(*FACTS, request)
 
 
+def test_a_fact_without_a_number_or_stock_phrase_is_selected():
+    fact = "The landlord refused to renew the lease"
+
+    assert fact in summarize(fact, *SMALL_TALK, *FACTS[:3], *SMALL_TALK)
+
+
+def test_a_short_answer_to_a_question_is_selected():
+    answer = "The smaller hall"
+
+    assert answer in summarize(*FACTS[:3], "Which venue did we book?", answer, *SMALL_TALK)
+
+
 def test_a_long_transcript_is_trimmed_to_the_sentence_that_matters():
     fact = "The flight leaves on Friday at 6:15."
 
@@ -162,3 +174,15 @@ def test_bullets_are_short_chronological_excerpts_of_their_messages(texts, varia
 
 def test_every_fact_is_a_better_highlight_than_small_talk():
     assert min(map(score_highlight, FACTS)) > max(map(score_highlight, SMALL_TALK))
+
+
+@pytest.mark.parametrize("text", [*SMALL_TALK, "ok thanks", "how are you?", ""])
+def test_small_talk_is_no_highlight(text):
+    assert score_highlight(text) == 0
+
+
+@pytest.mark.parametrize(
+    "text", ["I ran my first race this morning.", "It finally snowed in the village."]
+)
+def test_personal_news_is_a_highlight(text):
+    assert score_highlight(text) > 0

@@ -16,9 +16,8 @@ WORD_COUNT = 60_000
 
 def export_vectors(output_path: Path) -> None:
     vocabulary = spacy.load("en_core_web_lg").vocab
-    # Rows are ordered by descending word frequency.
-    keys = sorted(vocabulary.vectors.key2row, key=vocabulary.vectors.key2row.get)
-    strings = (vocabulary.strings[key] for key in keys)
+    # The keys of key2row are ordered by descending word frequency. Its row numbers are not.
+    strings = (vocabulary.strings[key] for key in vocabulary.vectors.key2row)
     words = [word for word in strings if re.fullmatch("[a-z]+", word)][:WORD_COUNT]
     vectors = np.array([vocabulary.get_vector(word) for word in words], dtype=np.float32)
     np.savez(output_path, words=np.array(words), vectors=vectors)

@@ -84,8 +84,8 @@ _PATTERNS = [
 
 _STOP_WORDS = """
 about actually after afternoon again ago all already also always and another any anybody anyone
-anything anyway are aren around back bad because been before being best better big bit both but
-came can cannot change changed come coming confirmed cool correction could couldn day days did
+anything anyway are aren around back bad because been before being best better big bit booked both
+but came can cannot change changed come coming confirmed cool correction could couldn day days did
 didn does doesn doing don done down each earlier else even evening ever every everybody everyone
 everything few final fine first folks for from fyi get gets getting going gonna good got great
 guys had haha half has hasn have haven having heads hello her here hers hey him his hmm hour hours

@@ -1,15 +1,14 @@
 """Trimming of a long message to the passage that matters."""
 
 import heapq
+import math
 import re
-import textwrap
 
-from murmo.engines.summarization.statements import parse_statement
+from murmo.engines.summarization.wording import score_wording
 
 MAX_EXCERPT_CHARACTERS = 220
 # An excerpt takes in a neighbouring passage only if that one says something too.
-_MIN_NEIGHBOUR_IMPORTANCE = 2.0
-_MAX_EXCERPT_PASSAGES = 4
+_MIN_NEIGHBOUR_SCORE = -1.0
 # Only the longest passages are scored, which bounds the time that one message takes.
 _MAX_SCORED_PASSAGES = 40
 
@@ -19,6 +18,10 @@ _SENTENCE_BOUNDARY = re.compile(
 _CLAUSE_BOUNDARY = re.compile(
     r"(?<=[,;])\s+|\s+(?=(?:anyway|but|so|also|oh and|and then|by the way)\b)", re.IGNORECASE
 )
+# The longest run of whole words that fits a bullet, or else a piece of an overlong word.
+_WORD_RUN = re.compile(
+    rf"\S.{{0,{MAX_EXCERPT_CHARACTERS - 1}}}(?!\S)|\S{{1,{MAX_EXCERPT_CHARACTERS}}}"
+)
 
 
 def extract_excerpt(text: str) -> str:
@@ -27,22 +30,25 @@ def extract_excerpt(text: str) -> str:
     if len(text) <= MAX_EXCERPT_CHARACTERS:
         return " ".join(text.split())
     passages = _split_passages(text)
-    importances = {
-        passage: parse_statement(passage).importance
-        for passage in heapq.nlargest(_MAX_SCORED_PASSAGES, dict.fromkeys(passages), key=len)
-    }
-    scores = [importances.get(passage, 0.0) for passage in passages]
+    longest_passages = heapq.nlargest(_MAX_SCORED_PASSAGES, dict.fromkeys(passages), key=len)
+    scores_by_passage = {passage: score_wording(passage) for passage in longest_passages}
+    scores = [scores_by_passage.get(passage, -math.inf) for passage in passages]
 
-    best_score, best_excerpt = float("-inf"), ""
-    for start in range(len(passages)):
-        for end in range(start + 1, min(start + _MAX_EXCERPT_PASSAGES, len(passages)) + 1):
-            excerpt = " ".join(passages[start:end])
-            if end > start + 1 and len(excerpt) > MAX_EXCERPT_CHARACTERS:
-                break
-            score = sum(scores[start:end]) - _MIN_NEIGHBOUR_IMPORTANCE * (end - start)
-            if score > best_score:
-                best_score, best_excerpt = score, excerpt
-    return " ".join(best_excerpt.split()).removesuffix(",")
+    start = end = scores.index(max(scores))
+
+    def can_include(index: int) -> bool:
+        return (
+            0 <= index < len(passages)
+            and scores[index] >= _MIN_NEIGHBOUR_SCORE
+            and len(" ".join(passages[min(start, index) : max(end, index) + 1]))
+            <= MAX_EXCERPT_CHARACTERS
+        )
+
+    while can_include(end + 1):
+        end += 1
+    while can_include(start - 1):
+        start -= 1
+    return " ".join(" ".join(passages[start : end + 1]).split()).removesuffix(",")
 
 
 def _split_passages(text: str) -> list[str]:
@@ -53,5 +59,5 @@ def _split_passages(text: str) -> list[str]:
             passages.append(sentence)
             continue
         for clause in _CLAUSE_BOUNDARY.split(sentence):
-            passages += textwrap.wrap(clause, MAX_EXCERPT_CHARACTERS, break_on_hyphens=False)
+            passages += _WORD_RUN.findall(clause)
     return passages

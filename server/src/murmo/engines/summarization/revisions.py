@@ -12,6 +12,9 @@ _REVISING_CUES = frozenset({Cue.CHANGE, Cue.CANCELLATION, Cue.OBSTACLE})
 _TENTATIVE_CUES = frozenset({Cue.PROPOSAL, Cue.QUESTION})
 # A correction that names no topic ("make that 8") refers to a message at most this far back.
 _MAX_IMPLICIT_DISTANCE = 10
+# Bounds the number of pairs, which would otherwise grow with the square of the message count.
+_MAX_COMPARED_PLANS = 40
+_MIN_CONTRADICTION_IMPORTANCE = 1.5
 _IMPLIED_PLAN_EVIDENCE = 1.75
 _MIN_PLAN_IMPORTANCE = 0.5
 _RESTATEMENT_TOLERANCE = 1.0
@@ -43,7 +46,7 @@ def find_revisions(
         evidence = {
             index: _weigh_content(statements[index], later)
             + _weigh_context(candidates, index, later_index)
-            for index in plan_indexes
+            for index in plan_indexes[-_MAX_COMPARED_PLANS:]
             if _can_revise(
                 statements[index],
                 later,
@@ -60,6 +63,21 @@ def find_revisions(
                 revisions[index] = Revision(later_index, weight)
         plan_indexes.append(later_index)
     return revisions
+
+
+def is_contradicted(statements: Sequence[Statement], index: int) -> bool:
+    """Whether a later, possibly related statement gives another time, day, amount or place.
+
+    This is weaker evidence than a `Revision`, and finds changes that repeat no word of the plan.
+    """
+    earlier = statements[index]
+    return any(
+        later.importance > _MIN_CONTRADICTION_IMPORTANCE
+        and not later.is_personal
+        and (later.topic_words & earlier.topic_words or later.cues & _REVISING_CUES)
+        and _find_conflicts(earlier, later)
+        for later in statements[index + 1 : index + 1 + _MAX_COMPARED_PLANS]
+    )
 
 
 def _can_revise(earlier: Statement, later: Statement, *, is_same_sender: bool) -> bool:

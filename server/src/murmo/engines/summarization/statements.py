@@ -41,6 +41,7 @@ _DETAIL_WEIGHTS = {
     DetailKind.NUMBER: 0.3,
 }
 _TOPIC_WORD_WEIGHT = 0.3
+_MIN_TOPIC_WORDS = 2
 _MAX_SCORED_TOPIC_WORDS = 7
 _PERSONAL_PENALTY = 1.3
 # With any of these, a statement in the first person still concerns the others.
@@ -67,9 +68,19 @@ class Statement:
     topic_words: frozenset[str]
 
     @cached_property
+    def terms(self) -> frozenset[str]:
+        """The topic words and detail values, by which statements overlap. Never empty."""
+        return self.topic_words.union(*self.details.values()) or frozenset({self.text})
+
+    @cached_property
     def is_personal(self) -> bool:
         """Whether the sender only talks about themselves, as in "I'm up at 6 tomorrow"."""
         return Cue.FIRST_PERSON in self.cues and self.cues.isdisjoint(_SHARED_CONCERN_CUES)
+
+    @property
+    def resembles_small_talk(self) -> bool:
+        has_topic = len(self.topic_words) >= _MIN_TOPIC_WORDS
+        return not has_topic or not self.cues.isdisjoint({Cue.SMALL_TALK, Cue.QUESTION})
 
     @cached_property
     def importance(self) -> float:

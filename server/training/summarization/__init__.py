@@ -1,0 +1,1 @@
+"""Training of the two linear models that rank messages for summaries."""
