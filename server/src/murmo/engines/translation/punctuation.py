@@ -12,10 +12,20 @@ _AUXILIARY = (
     r"|am|can|can't|will|won't|shall|may)"
 )
 _QUESTION_WORD = r"(?:what|where|when|why|who|whom|whose|which|how)"
-_LEAD_IN = rf"(?:(?:{_INTERJECTION}|and|but|or|so|now|X\d+),? )*(?:\w+, |if [^,]+, )?"
+_SENTENCE_ADVERB = (
+    r"(?:ah|all right|alright|anyway|besides|for (?:example|instance)|(?:un)?fortunately|frankly"
+    r"|honestly|however|in fact|listen|look|luckily|meanwhile|otherwise|sadly|to be honest"
+    r"|no(?= (?:it|he|she|we|they|you|that)\b))"
+)
+_LEAD_IN = rf"(?:(?:{_INTERJECTION}|and|but|or|so|now|then|X\d+),? )*(?:\w+, |if [^,]+, )?"
 
 _ENGLISH_QUESTIONS = (
-    r"(?:is|are|was|were|does|did|has|could|would|should)(?:n't)? ",
+    # Before a verb, the subject was dropped: "didn't know that", "should be fine".
+    r"(?:is|are|was|were|does|did|has|could|would|should)(?:n't)? "
+    r"(?!(?:be|been|have|get|got|know|think|see|want|mean|even|just|going)\b)",
+    # A form of address comes first: "Adrian can I have the plate".
+    rf"(?!{_SUBJECT}\b|{_QUESTION_WORD}\b|so\b|n(?:either|or)\b)\w+ "
+    r"(?:(?:can|could|will|would|shall|should|did|are) (?:i|you|we)|do (?:you|we)) \w",
     rf"(?:am|can|can't|will|won't|shall|may|must) (?:{_SUBJECT}\b|(?-i:\p{{Lu}}))",
     # "Do it" and "have the cake" are commands.
     r"(?:do|don't|have|haven't|had) (?:i|you|we|they|people)\b",
@@ -24,10 +34,11 @@ _ENGLISH_QUESTIONS = (
     rf"{_AUXILIARY}\b)",
     rf"(?:who|what) (?!{_SUBJECT}\b|an?\b)",
     r"how (?:much|many|long|often|come)\b",
-    rf".*, (?:{_AUXILIARY} {_PRONOUN}|right|okay|ok|huh)$",
+    rf".*, (?:{_AUXILIARY} {_PRONOUN}|don't you think|right|okay|ok|huh|hmm)$",
     # Speech and chat drop the auxiliary.
     r"(?:why|where|what) you (?:\w+ing\b|at$)",
     r"(?:you )?want (?:to|me|some|an?) |you (?:ok|okay|all right|there|sure|ready|free|coming)\b",
+    r"you (?:think|mean|wanna|gonna|ever|still (?:there|up|coming))\b",
     r"any(?:one|body) (?:want|know|have|seen|up for|free|else)|any (?:news|ideas?|plans|chance)\b",
 )
 _QUESTION_STARTS = {
@@ -47,6 +58,7 @@ _MISSING_COMMA_PATTERNS = tuple(
     for pattern in (
         rf"^{_INTERJECTION}(?= (?!there\b){_PRONOUN}\b| {_QUESTION_WORD}\b| {_AUXILIARY} )",
         r"^(?:yes|yeah|well(?! done| said| played)|okay|come on|by the way|actually)(?= \w+ \w)",
+        rf"^{_SENTENCE_ADVERB}(?= {_SUBJECT}\b[\w']* \w)",
         # A form of address: "thanks Tom".
         r"^(?:thanks|thank you)(?: so much| very much)?"
         r"(?= (?!again|all|both|too|anyway|much)\w+$)",
@@ -56,7 +68,10 @@ _MISSING_COMMA_PATTERNS = tuple(
         # A tag question: "you like it, don't you".
         rf"(?<=\w+ \w+)(?<!\b{_QUESTION_WORD}\b.*)"
         r"(?= (?:\w+n't (?:you|it|he|she|we|they)|(?:is|was|does) (?:he|she)|are (?:you|we|they)"
-        r"|(?:do|did|will|would|can) (?:we|they)|huh)$)",
+        r"|(?:do|did|will|would|can) (?:we|they)|don't you think|huh|hmm)$)",
+        # After a negative statement the tag is positive: "you don't mind, do you".
+        rf"(?<=^{_PRONOUN} \w+n't [\w' ]+)(?= (?:do|did|will|would|can|have) you$)",
+        r"(?<=\w+ \w+)(?<!\b(?:a|the|my|as|even))(?= (?:sir|ma'am|though)$)",
         r"(?<=\w+ \w+ \w+)(?<!\b(?:nothing|anything|all))(?= but \w+ \w|(?<! to) please$)",
     )
 )
