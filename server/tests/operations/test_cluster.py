@@ -3,6 +3,7 @@
 import asyncio
 import json
 from contextlib import AsyncExitStack
+from datetime import UTC, datetime, timedelta
 from types import SimpleNamespace
 from uuid import uuid4
 
@@ -13,6 +14,7 @@ import pytest
 from dev.databases import create_temporary_database
 from dev.speech import synthesize_speech
 from dev.test_models import install_test_models
+from murmo.core.s3_files import S3FileStore
 from tests.support.clients import get_error
 from tests.support.people import upload_avatar
 from tests.support.processes import (
@@ -72,6 +74,7 @@ async def cluster(tmp_path_factory):
             programs=programs,
             redis=redis,
             bucket=bucket,
+            s3_url=s3_url,
         )
 
 
@@ -189,6 +192,19 @@ async def test_deleting_a_message_deletes_its_object(cluster, ana, direct_id):
     await ana.call("DELETE", f"/messages/{message['id']}")
 
     assert len(stored_objects - set(cluster.bucket.objects.all())) == 1
+
+
+async def test_only_murmos_objects_are_candidates_for_orphan_removal(cluster, monkeypatch):
+    for name, value in AWS_ENVIRONMENT.items():
+        monkeypatch.setenv(name, value)
+    store = S3FileStore(BUCKET, endpoint_url=cluster.s3_url)
+    for key in ("audio/orphan.m4a", "backups/murmo.dump"):
+        await store.save(key, b"content")
+
+    keys = await store.list_keys(modified_before=datetime.now(UTC) + timedelta(hours=1))
+
+    assert "audio/orphan.m4a" in keys
+    assert "backups/murmo.dump" not in keys
 
 
 async def test_metrics_are_served_only_on_their_own_port(cluster, server, ana, direct_id):
