@@ -1,10 +1,16 @@
 import type { ExpoConfig } from 'expo/config';
 
+import permissionTexts from './src/i18n/permission-texts.json';
+
 const APPLICATION_ID = 'app.murmo';
 const LIGHT_BACKGROUND = '#FBF2D8';
 const DARK_BACKGROUND = '#1B1915';
-const MICROPHONE_PERMISSION = 'Murmo uses the microphone for your voice messages and calls.';
-const CAMERA_PERMISSION = 'Murmo uses the camera for video calls.';
+const {
+  NSCameraUsageDescription: CAMERA_PERMISSION,
+  NSContactsUsageDescription: CONTACTS_PERMISSION,
+  NSMicrophoneUsageDescription: MICROPHONE_PERMISSION,
+  NSPhotoLibraryUsageDescription: PHOTOS_PERMISSION,
+} = permissionTexts.en.ios;
 
 const config: ExpoConfig = {
   name: 'Murmo',
@@ -15,6 +21,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: permissionTexts,
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
@@ -46,22 +53,16 @@ const config: ExpoConfig = {
       { cameraPermission: CAMERA_PERMISSION, microphonePermission: MICROPHONE_PERMISSION },
     ],
     ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: true }],
-    [
-      'expo-contacts',
-      {
-        contactsPermission:
-          'Murmo lists your contacts so that you can invite them. They never leave your phone.',
-      },
-    ],
+    ['expo-contacts', { contactsPermission: CONTACTS_PERMISSION }],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Murmo uses the photo that you choose as your profile photo.',
+        photosPermission: PHOTOS_PERMISSION,
         cameraPermission: CAMERA_PERMISSION,
         microphonePermission: MICROPHONE_PERMISSION,
       },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

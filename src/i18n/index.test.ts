@@ -11,12 +11,13 @@ test("the interface uses the profile's language", () => {
   expect(selectInterfaceLanguage('es')).toBe('es');
 });
 
-test.each([undefined, 'sw'])(
-  "with the profile language %s, the interface uses the device's first translated language",
-  (profileLanguage) => {
-    expect(selectInterfaceLanguage(profileLanguage)).toBe('de');
-  },
-);
+test('a profile language without an interface gives English', () => {
+  expect(selectInterfaceLanguage('it')).toBe('en');
+});
+
+test("without a profile, the interface uses the device's first translated language", () => {
+  expect(selectInterfaceLanguage()).toBe('de');
+});
 
 test.each(["O'Neil <3", '{{name}}', '$t(greeting)'])('the name %s is inserted as text', (name) => {
   expect(createI18n().t('greeting', { name })).toBe(`Hello ${name}`);

@@ -9,9 +9,14 @@ import { resources } from './resources';
 
 const FALLBACK_LANGUAGE = 'en';
 
-/** Returns the first language with a translation: `profileLanguage`, then the device's list. */
+/**
+ * Returns `profileLanguage`, or without a profile the device's first translated language.
+ * Falls back to English.
+ */
 export function selectInterfaceLanguage(profileLanguage?: string): string {
-  const candidates = [profileLanguage, ...getLocales().map((locale) => locale.languageCode)];
+  const candidates = profileLanguage
+    ? [profileLanguage]
+    : getLocales().map((locale) => locale.languageCode);
   return candidates.find((language) => language && language in resources) ?? FALLBACK_LANGUAGE;
 }
 

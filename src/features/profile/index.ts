@@ -2,6 +2,7 @@ export { primeUsers, type User } from '@/shared/session/user-cache';
 
 export { useInitialLanguage } from './hooks/use-initial-language';
 export { useLanguageName } from './hooks/use-language-name';
+export { useTranslatedLanguageName } from './hooks/use-translated-language-name';
 export {
   type Profile,
   type ProfileChanges,

@@ -7,10 +7,10 @@ import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
 import { ja } from 'date-fns/locale/ja';
-import { pt } from 'date-fns/locale/pt';
+import { ptBR } from 'date-fns/locale/pt-BR';
 import { parseISO } from 'date-fns/parseISO';
 
-const DATE_LOCALES: Record<string, Locale> = { de, en: enUS, es, fr, ja, pt };
+const DATE_LOCALES: Record<string, Locale> = { de, en: enUS, es, fr, ja, pt: ptBR };
 const DAYS_PER_WEEK = 7;
 
 /** A Date or an ISO 8601 string. A string without a time is a local calendar day. */

@@ -5,6 +5,7 @@ import type { Schemas } from '@/shared/api';
 import { CheckRow, QueryPlaceholder, SectionHeader, Sheet } from '@/shared/ui';
 
 import { useLanguages } from '../hooks/use-profile';
+import { useTranslatedLanguageName } from '../hooks/use-translated-language-name';
 
 const COVERAGES = ['full', 'translation', 'transcription', 'none'] as const;
 
@@ -27,7 +28,8 @@ export function LanguageSheet({
   onSelect,
   onClose,
 }: LanguageSheetProps) {
-  const { t } = useTranslation('profile');
+  const { t, i18n } = useTranslation('profile');
+  const getTranslatedName = useTranslatedLanguageName();
   const query = useLanguages();
   const sections = COVERAGES.map((coverage) => ({
     coverage,
@@ -50,6 +52,7 @@ export function LanguageSheet({
               key={code}
               role="radio"
               title={nativeName}
+              subtitle={code === i18n.language ? undefined : getTranslatedName(code)}
               checked={code === selectedLanguage}
               onPress={() => {
                 onClose();

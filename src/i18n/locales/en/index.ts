@@ -7,9 +7,9 @@ import editions from './editions.json';
 import emotions from './emotions.json';
 import errors from './errors.json';
 import friends from './friends.json';
+import languages from './languages.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
-import outbox from './outbox.json';
 import playback from './playback.json';
 import profile from './profile.json';
 import recording from './recording.json';
@@ -28,9 +28,9 @@ export const en = {
   emotions,
   errors,
   friends,
+  languages,
   messages,
   notifications,
-  outbox,
   playback,
   profile,
   recording,
