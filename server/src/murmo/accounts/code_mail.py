@@ -27,10 +27,10 @@ TEMPLATES = {
         "minutos. Não o compartilhe. Se você não o pediu, pode ignorar este e-mail.\n",
     ),
     "fr": MailText(
-        "{code} est votre code Murmo",
-        "Votre code de connexion à Murmo est :\n\n{code}\n\nIl est valable une seule fois, "
-        "pendant {minutes} minutes. Ne le partagez pas. Si vous ne l'avez pas demandé, vous "
-        "pouvez ignorer cet e-mail.\n",
+        "{code} est ton code Murmo",
+        "Ton code de connexion à Murmo est :\n\n{code}\n\nIl est valable une seule fois, "
+        "pendant {minutes} minutes. Ne le partage pas. Si tu ne l'as pas demandé, tu peux "
+        "ignorer cet e-mail.\n",
     ),
     "de": MailText(
         "{code} ist dein Murmo-Code",
@@ -40,7 +40,7 @@ TEMPLATES = {
     ),
     "ja": MailText(
         "Murmoの確認コード: {code}",
-        "Murmoのサインイン用コードです。\n\n{code}\n\nこのコードは{minutes}分間、1回だけ使えます。"
+        "Murmoのログイン用コードです。\n\n{code}\n\nこのコードは{minutes}分間、1回だけ使えます。"
         "他の人には教えないでください。心当たりがない場合は、このメールを無視してください。\n",
     ),
 }
