@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from murmo.accounts.models import AccountSession
 from murmo.accounts.sessions import REVOCATION_CHANNEL
 from murmo.core.context import Context
-from murmo.core.database import CONNECT_TIMEOUT_SECONDS
+from murmo.core.database import CONNECTION_OPTIONS
 from murmo.sockets import SocketEndpoint
 
 logger = structlog.get_logger()
@@ -35,10 +35,7 @@ async def watch_revocations(context: Context, endpoint: SocketEndpoint) -> None:
             async with await psycopg.AsyncConnection.connect(
                 context.settings.database_url,
                 autocommit=True,
-                connect_timeout=CONNECT_TIMEOUT_SECONDS,
-                # The connection only receives, so nothing else would notice a vanished server.
-                keepalives_idle=10,
-                keepalives_interval=2,
+                **CONNECTION_OPTIONS,
             ) as connection:
                 await connection.execute(f"LISTEN {REVOCATION_CHANNEL}")
                 # Notifications are lost while nobody listens.

@@ -12,6 +12,14 @@ from murmo.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    # A database host that vanishes without closing its connections is noticed within 30 s.
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
 
 
 def get_enum_values(enum_type: type[StrEnum]) -> list[str]:
@@ -45,7 +53,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECTION_OPTIONS | {"options": "-c timezone=UTC"},
         # Parameters hold message text and email addresses, which must stay out of logs.
         hide_parameters=True,
     )

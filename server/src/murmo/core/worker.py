@@ -14,7 +14,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import text
 
 from murmo.core.context import Context, get_system_time
-from murmo.core.database import CONNECT_TIMEOUT_SECONDS
+from murmo.core.database import CONNECTION_OPTIONS
 from murmo.core.jobs import ArgumentsT, Job, Queue
 from murmo.core.metrics import JOB_SECONDS, WAITING_JOBS
 
@@ -64,7 +64,7 @@ class Sweep:
 def create_job_queue(database_url: str) -> procrastinate.App:
     connector = procrastinate.PsycopgConnector(
         conninfo=database_url,
-        kwargs={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        kwargs=CONNECTION_OPTIONS,
         min_size=1,
         max_size=4,
         timeout=CONNECT_TIMEOUT_SECONDS,
