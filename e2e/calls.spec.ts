@@ -4,6 +4,7 @@ import { answerCall, callWithoutApp, startCall } from './support/calls';
 import { openConversation } from './support/messages';
 import { setAirplaneMode } from './support/offline';
 import { createUsers, getButton, getChat, setPreferences } from './support/people';
+import { lockRecording, waitForRecordedSeconds } from './support/recording';
 
 const OBSERVED = { beforeLoad: observeConnections };
 
@@ -69,6 +70,19 @@ test('an app that opens during a ring shows it', async ({ openApp }) => {
   await page.reload();
 
   await expect(page.getByText('Incoming video call')).toBeVisible({ timeout: 40_000 });
+});
+
+test('an incoming call turns a recording into a draft', async ({ openApp }) => {
+  const { mira, lucia, conversation } = await createFriends();
+  const page = await openConversation(await openChats(openApp, lucia), 'Mira Kova');
+  await lockRecording(page);
+  await waitForRecordedSeconds(page, 2);
+
+  await callWithoutApp(mira, conversation);
+  await getButton(page, 'Decline').click();
+
+  await expect(page.getByText('Recording was interrupted')).toBeVisible();
+  await expect(getButton(page, 'Play voice message')).toBeVisible();
 });
 
 test('a refused microphone explains itself and links to Settings', async ({ openApp }) => {

@@ -6,10 +6,17 @@ import { setPlaybackMode } from './audio-session';
 
 const VIBRATION_PATTERN_MS = [0, 800, 1200];
 const NO_TIME_LIMIT = -1;
+/** The library takes any value that is not a boolean, which its types omit. */
+const AUTOMATIC_ROUTE = null as never;
 
 export function createCallAudio(): CallAudioService {
+  let isSpeakerDefault = false;
+
   return {
-    start: ({ video }) => InCallManager.start({ media: video ? 'video' : 'audio' }),
+    start({ video }) {
+      isSpeakerDefault = video;
+      InCallManager.start({ media: video ? 'video' : 'audio' });
+    },
 
     stop() {
       InCallManager.stop();
@@ -17,7 +24,9 @@ export function createCallAudio(): CallAudioService {
       setPlaybackMode().catch(() => undefined);
     },
 
-    setSpeaker: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
+    // A forced route overrides a headset, so the default route is left to the library.
+    setSpeaker: (isOn) =>
+      InCallManager.setForceSpeakerphoneOn(isOn === isSpeakerDefault ? AUTOMATIC_ROUTE : isOn),
 
     playTone(tone) {
       if (tone === 'ringback') {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { type CallSession, MAX_PARTICIPANT_COUNT, useCallStatus } from '@/features/calls';
+import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { useAppNavigation } from '@/shared/navigation';
 import { sizes, spacing } from '@/shared/theme';
 import { IconButton, Text } from '@/shared/ui';
@@ -15,6 +16,8 @@ export function CallHeader({ session, showsTitle, showsCount }: CallHeaderProps)
   const navigation = useAppNavigation();
   const status = useCallStatus(session);
   const joined = useStore(session.state, ({ peers }) => peers.length + 1);
+  const isActive = useStore(session.state, ({ phase }) => phase === 'active');
+  useAnnouncement(isActive ? null : status);
   const count = t('participantCount', { joined, limit: MAX_PARTICIPANT_COUNT });
 
   return (

@@ -9,6 +9,7 @@ import {
   MAX_PARTICIPANT_COUNT,
   useCalls,
 } from '@/features/calls';
+import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { useErrorMessage } from '@/shared/lib/use-error-message';
 import { useAppNavigation } from '@/shared/navigation';
 import { useIsOnline } from '@/shared/session';
@@ -33,6 +34,7 @@ export function EndedCall({ session, outcome }: { session: CallSession; outcome:
   const getErrorMessage = useErrorMessage();
   const closeDelayMs = CLOSE_DELAYS_MS[outcome];
   const { conversationId, title, video } = session.target;
+  useAnnouncement(t(`outcome.${outcome}`));
 
   useFocusEffect(
     useCallback(() => {

@@ -65,7 +65,13 @@ function Tile(props: TileProps) {
 
   return (
     <View accessible role="img" aria-label={label.join(', ')} style={[styles.tile, style]}>
-      <Avatar id={userId} name={user?.displayName ?? ''} url={user?.avatarUrl} size={avatarSize} />
+      <Avatar
+        id={userId}
+        name={user?.displayName ?? ''}
+        url={user?.avatarUrl}
+        size={avatarSize}
+        style={styles.avatar}
+      />
       {videoTrack && <VideoView track={videoTrack} mirrored={mirrored} />}
       <View style={styles.captionRow}>
         <View style={styles.caption}>
@@ -89,6 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.bubble,
     backgroundColor: colors.surface,
   },
+  avatar: { marginBottom: 24 },
   captionRow: { position: 'absolute', left: 8, right: 8, bottom: 8, flexDirection: 'row' },
   caption: {
     flexShrink: 1,

@@ -6,7 +6,7 @@ export interface CallAudioService {
   start(options: { video: boolean }): void;
   /** Returns the audio session to playback mode. */
   stop(): void;
-  /** With the speaker off, a headset takes precedence over the earpiece. */
+  /** A headset takes precedence over the default: the speaker for video, else the earpiece. */
   setSpeaker(isOn: boolean): void;
   /** Repeats `tone` until the returned function is called. */
   playTone(tone: CallTone): () => void;

@@ -80,8 +80,8 @@ export class PhoneIntegration {
     if (phase === 'active' && !this.hasConnected) {
       this.hasConnected = true;
       if (this.systemCallId) systemCalls.reportConnected(this.systemCallId);
-      // The system resets the route and the mute when it takes over the audio session.
-      this.applySpeaker();
+      // The system starts a call unmuted, on the earpiece or a headset.
+      if (this.session.media.state.getState().speakerOn) this.applySpeaker();
       this.reportMuted();
     }
   }
@@ -95,7 +95,7 @@ export class PhoneIntegration {
     }
     this.hasAudioSession = true;
     callAudio.start({ video: target.video });
-    this.applySpeaker();
+    callAudio.setSpeaker(this.session.media.state.getState().speakerOn);
   }
 
   private applySpeaker(): void {
