@@ -14,7 +14,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import text
 
 from murmo.core.context import Context, get_system_time
-from murmo.core.database import CONNECTION_OPTIONS
+from murmo.core.database import CONNECT_TIMEOUT_SECONDS, CONNECTION_OPTIONS
 from murmo.core.jobs import ArgumentsT, Job, Queue
 from murmo.core.metrics import JOB_SECONDS, WAITING_JOBS
 
