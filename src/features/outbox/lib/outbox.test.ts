@@ -147,6 +147,43 @@ test.each(['rate_limited', 'unavailable', 'internal_error'])(
   },
 );
 
+test('a message that always causes a server error fails and blocks nothing behind it', async () => {
+  const { server, client, outbox, getStoredTexts } = await setUp();
+  refuseText(client, server, 'first', new ApiError('internal_error'));
+
+  outbox.sendText({ conversationId, text: 'first' });
+  outbox.sendText({ conversationId, text: 'second' });
+  await advanceTime(46_000);
+
+  expect(getStoredTexts()).toEqual(['second']);
+  expect(outbox.entries.getState()).toMatchObject([{ text: 'first', errorCode: 'internal_error' }]);
+});
+
+test('Retry gives a message that failed with server errors a full set of attempts', async () => {
+  const { server, client, outbox } = await setUp();
+  refuseText(client, server, 'first', new ApiError('internal_error'));
+  const clientId = outbox.sendText({ conversationId, text: 'first' });
+  await advanceTime(46_000);
+
+  outbox.retry(clientId);
+  await advanceTime(10_000);
+
+  expect(outbox.entries.getState()).toMatchObject([{ errorCode: null }]);
+});
+
+test.each([
+  new ApiError('unavailable', 'The database is down', 503),
+  new ApiError('unreachable', 'The proxy has no upstream', 502),
+])('an hour of $code responses fails no upload', async (error) => {
+  const { client, outbox } = await setUp();
+  client.routes['POST /messages'] = () => Promise.reject(error);
+
+  outbox.sendVoice(VOICE);
+  await advanceTime(3_600_000);
+
+  expect(outbox.entries.getState()).toMatchObject([{ errorCode: null }]);
+});
+
 test('a slow upload delays no other conversation', async () => {
   const { client, outbox, getStoredTexts } = await setUp();
   client.routes['POST /messages'] = () => new Promise(() => {});

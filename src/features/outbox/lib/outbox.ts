@@ -19,6 +19,9 @@ import {
 } from './outbox-entry';
 import { sendEntry } from './send-entry';
 
+/** With backoff, this many attempts span 23 to 46 s. */
+const MAX_INTERNAL_ERROR_COUNT = 8;
+
 /**
  * The queue of unsent messages. An entry is stored before it is sent and removed only once the
  * server has confirmed it. Each conversation sends one entry at a time, which keeps the order.
@@ -31,6 +34,8 @@ export class Outbox {
   private readonly directory: FileDirectory;
   private readonly senders = new TaskRunner((conversationId) => this.sendNext(conversationId));
   private readonly abortControllers = new Map<string, AbortController>();
+  /** The number of `internal_error` responses to each waiting entry, by client id. */
+  private readonly internalErrorCounts = new Map<string, number>();
   private isStarted = false;
 
   constructor(
@@ -117,13 +122,31 @@ export class Outbox {
       if (this.isStarted) this.messages.receiveMessage(message);
     } catch (error) {
       const isPending = this.isStarted && this.findEntry(clientId) !== undefined;
-      if (isPending && isTransientError(error)) throw error;
-      if (isPending) this.storeEntry({ ...entry, errorCode: getErrorCode(error) });
+      if (isPending) {
+        this.recordFailure(clientId, error);
+        if (this.canRetry(clientId, error)) throw error;
+        this.internalErrorCounts.delete(clientId);
+        this.storeEntry({ ...entry, errorCode: getErrorCode(error) });
+      }
     } finally {
       this.abortControllers.delete(clientId);
       this.uploadProgress.setState(({ [clientId]: _finished, ...others }) => others, true);
     }
     this.scheduleSending(conversationId);
+  }
+
+  private recordFailure(clientId: string, error: unknown): void {
+    if (getErrorCode(error) !== 'internal_error') return;
+    this.internalErrorCounts.set(clientId, (this.internalErrorCounts.get(clientId) ?? 0) + 1);
+  }
+
+  /**
+   * An outage is retried without limit. A repeated `internal_error` may be caused by the entry
+   * itself, which would then block its conversation forever.
+   */
+  private canRetry(clientId: string, error: unknown): boolean {
+    const internalErrorCount = this.internalErrorCounts.get(clientId) ?? 0;
+    return isTransientError(error) && internalErrorCount < MAX_INTERNAL_ERROR_COUNT;
   }
 
   private confirmMessage({ senderId, clientId }: Message): void {
@@ -151,6 +174,7 @@ export class Outbox {
     const entry = this.findEntry(clientId);
     if (!entry) return;
     deleteEntry(this.account.storage, clientId);
+    this.internalErrorCounts.delete(clientId);
     this.entries.setState((entries) => entries.filter((item) => item !== entry), true);
     // A file that cannot be removed now is removed at sign-out.
     if (entry.kind === 'voice') this.directory.remove(entry.fileName).catch(() => undefined);
