@@ -13,20 +13,21 @@ import {
 } from './support/people';
 
 test('acceptance 2: an accepted friend request creates a chat for both', async ({ openApp }) => {
-  // Other tests share the database. An exact handle match ranks first.
-  const mira = await createUser('Mira Acceptance', { handle: 'mira' });
+  // The database holds other tests' Miras. The shortest name and handle rank first among them.
+  const suffix = test.info().repeatEachIndex;
+  const mira = await createUser(`Mira ${suffix}`, { handle: `mira${suffix}` });
   const samir = await createUser('Samir Aziz');
   const samirPage = await openApp(samir);
   const miraPage = await openApp(mira);
 
   await searchPeople(samirPage, 'mira');
-  await getButton(samirPage, 'Add, Mira Acceptance').click();
+  await getButton(samirPage, `Add, ${mira.displayName}`).click();
   await openFriendRequests(miraPage);
   await getButton(miraPage, 'Accept, Samir Aziz').click();
 
-  await expect(getButton(samirPage, 'Friends, Mira Acceptance')).toBeVisible();
+  await expect(getButton(samirPage, `Friends, ${mira.displayName}`)).toBeVisible();
   await openTab(samirPage, 'Chats');
-  await expect(getChat(samirPage, 'Mira Acceptance')).toBeVisible();
+  await expect(getChat(samirPage, mira.displayName)).toBeVisible();
   await getButton(miraPage, 'Back').click();
   await openTab(miraPage, 'Chats');
   await expect(getChat(miraPage, 'Samir Aziz')).toBeVisible();

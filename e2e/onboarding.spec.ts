@@ -24,10 +24,12 @@ async function saveProfile(page: Page) {
 const createHandle = (account) => `new_${account.id.slice(-12)}`;
 
 test('acceptance 1: a fresh install signs up and shows empty Chats', async ({ openApp }) => {
+  // Handles are unique, and the repetitions of `--repeat-each` share one database.
+  const handle = `mira_k${test.info().repeatEachIndex || ''}`;
   const page = await openApp();
 
   await signIn(page, createEmail());
-  await fillProfile(page, 'Mira K', 'mira_k');
+  await fillProfile(page, 'Mira K', handle);
   await expect(page.getByText('Available')).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
 
