@@ -88,11 +88,17 @@ module.exports = defineConfig([
         'error',
         {
           // Metro does not tree-shake, so these package roots add megabytes to the bundle.
-          paths: ['lucide-react-native', 'date-fns', 'date-fns/locale'].map((name) => ({
-            name,
-            allowTypeImports: true,
-            message: `Import the one module that is needed from a subpath of ${name}.`,
-          })),
+          paths: [
+            ...['lucide-react-native', 'date-fns', 'date-fns/locale'].map((name) => ({
+              name,
+              allowTypeImports: true,
+              message: `Import the one module that is needed from a subpath of ${name}.`,
+            })),
+            ...['zod', 'zod/mini', 'zod/v4'].map((name) => ({
+              name,
+              message: 'Import zod/v3. Zod 4 bundles its messages in every locale.',
+            })),
+          ],
         },
       ],
       'no-restricted-syntax': [

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Includes the owner. */
 export const MAX_GROUP_SIZE = 50;

@@ -1,5 +1,5 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const DISPLAY_NAME_LENGTH = { min: 2, max: 40 };
 const MAX_HANDLE_LENGTH = 20;
@@ -28,7 +28,7 @@ function isValidDisplayName(displayName: string): boolean {
 
 export const profileFormSchema = z.object({
   displayName: z.string().trim().refine(isValidDisplayName),
-  handle: z.string().overwrite(normalizeHandle).refine(isValidHandle),
+  handle: z.string().transform(normalizeHandle).refine(isValidHandle),
 });
 
 export type ProfileFormValues = z.infer<typeof profileFormSchema>;
