@@ -29,13 +29,13 @@ for (const { engine, language, translation, tag } of [
     engine: 'the real engine',
     language: 'pt',
     translation: /meio-dia/i,
-    tag: /^(Translated|Traduzid[ao])$/,
+    tag: 'Traduzida',
   },
   {
     engine: 'the Spanish stand-in',
     language: 'es',
     translation: 'Nos vemos al mediodía',
-    tag: /^(Translated|Traducid[ao])$/,
+    tag: 'Traducido',
   },
 ]) {
   test(`acceptance 5: a text arrives translated by ${engine}, and its tag shows the original`, async ({
@@ -44,7 +44,7 @@ for (const { engine, language, translation, tag } of [
     const { page, openPeerPage } = await openChat(openApp, { language });
 
     await typeMessage(await openPeerPage(), 'see you at noon');
-    await getBubble(page, translation).getByRole('button', { name: tag }).click();
+    await getBubble(page, translation).getByRole('button', { name: tag, exact: true }).click();
 
     await expect(getMessageText(page, 'see you at noon')).toBeVisible();
     await expect(getMessageText(page, translation)).toBeHidden();
@@ -120,7 +120,7 @@ test('a recording marked with the wrong language is transcribed again', async ({
   const { page, mira, conversation } = await openChat(openApp);
   await sendVoice(mira, conversation, 'The train leaves at seven', { language: 'pt' });
 
-  await page.getByText(/Português can't be transcribed/).click({ delay: 600 });
+  await page.getByText(/Portuguese can't be transcribed/).click({ delay: 600 });
   await page.getByRole('menuitem', { name: 'Change language' }).click();
   await page.getByRole('radio', { name: 'English' }).click();
 

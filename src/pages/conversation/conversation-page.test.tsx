@@ -48,7 +48,7 @@ describe('transcripts', () => {
   test.each([
     [{ transcript: '' }, 'No speech detected'],
     [{ transcriptStatus: 'failed' }, 'Transcript unavailable'],
-    [{ transcriptStatus: 'unsupported', sourceLanguage: 'ja' }, /日本語 can't be transcribed/],
+    [{ transcriptStatus: 'unsupported', sourceLanguage: 'ja' }, /Japanese can't be transcribed/],
   ])('%j shows %s and stays playable', async (fields, explanation) => {
     await renderConversation([{ ...VOICE, ...fields }]);
 

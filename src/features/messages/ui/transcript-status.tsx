@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import { useLanguageName } from '@/features/profile';
+import { useTranslatedLanguageName } from '@/features/profile';
 import { PillButton, Skeleton, Text, useErrorToast } from '@/shared/ui';
 
 import { useRetranscribe } from '../hooks/use-message-mutations';
@@ -12,7 +12,7 @@ type TranscriptStatusProps = { message: Message; accessibilityProps?: Accessibil
 /** Stands in for the transcript of a voice message that has none, and says why. */
 export function TranscriptStatus({ message, accessibilityProps }: TranscriptStatusProps) {
   const { t } = useTranslation(['messages', 'common']);
-  const getLanguageName = useLanguageName();
+  const getLanguageName = useTranslatedLanguageName();
   const retranscription = useRetranscribe();
   const showError = useErrorToast();
   const { transcriptStatus, sourceLanguage, audioUrl } = message;
