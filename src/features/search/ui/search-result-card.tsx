@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { useConversations, useUserName } from '@/features/conversations';
 import { getDisplayText, getMessageTrack, type Message, useViewer } from '@/features/messages';
 import { VoicePlayer } from '@/features/playback';
-import { useUser } from '@/features/profile';
+import { UserAvatar } from '@/features/profile';
 import type { Schemas } from '@/shared/api';
 import { getDirectionStyle } from '@/shared/lib/text-direction';
 import { useDateFormatter } from '@/shared/lib/use-date-formatter';
 import { createThemedStyles } from '@/shared/theme';
-import { Avatar, Card, PressableScale, Text } from '@/shared/ui';
+import { Card, PressableScale, Text } from '@/shared/ui';
 
 const AVATAR_SIZE = 40;
 const AVATAR_GAP = 10;
@@ -29,7 +29,6 @@ export const SearchResultCard = memo(function SearchResultCard({
   const styles = useStyles();
   const { formatListDate } = useDateFormatter();
   const viewer = useViewer();
-  const sender = useUser(message.senderId);
   const senderName = useUserName(message.senderId, 'full');
   const groupName = useConversations().data?.find(({ id }) => id === message.conversationId)?.name;
   const track = getMessageTrack(message, { ...getDisplayText(message, viewer), title: senderName });
@@ -43,12 +42,7 @@ export const SearchResultCard = memo(function SearchResultCard({
         style={styles.summary}
         onPress={() => onOpen(message)}
       >
-        <Avatar
-          id={message.senderId}
-          name={sender?.displayName ?? ''}
-          url={sender?.avatarUrl}
-          size={AVATAR_SIZE}
-        />
+        <UserAvatar userId={message.senderId} size={AVATAR_SIZE} />
         <View style={styles.texts}>
           <View style={styles.heading}>
             <Text weight="bold" numberOfLines={1} style={styles.name}>
@@ -62,7 +56,7 @@ export const SearchResultCard = memo(function SearchResultCard({
             >
               {groupName}
             </Text>
-            <Text variant="caption" color="secondaryText">
+            <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.date}>
               {groupName ? ' · ' : ''}
               {formatListDate(message.createdAt)}
             </Text>
@@ -100,8 +94,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   summary: { flexDirection: 'row', gap: AVATAR_GAP, padding: PADDING },
   texts: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'center' },
-  name: { flexShrink: 1, marginRight: 8, fontSize: 15 },
+  name: { flexShrink: 1, maxWidth: '55%', marginRight: 8, fontSize: 15 },
   groupName: { flex: 1, textAlign: 'right' },
+  date: { flexShrink: 0 },
   snippet: { fontSize: 15, lineHeight: 21 },
   match: { borderRadius: 4, backgroundColor: colors.accent },
   player: { marginTop: -4, marginLeft: AVATAR_SIZE + AVATAR_GAP, padding: PADDING, paddingTop: 0 },

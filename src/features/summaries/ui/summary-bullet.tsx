@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
 import { useUserName } from '@/features/conversations';
-import { useUser } from '@/features/profile';
+import { UserAvatar } from '@/features/profile';
 import type { Schemas } from '@/shared/api';
 import { createThemedStyles, radii, sizes } from '@/shared/theme';
-import { Avatar, Icon, PressableScale, Text } from '@/shared/ui';
+import { Icon, PressableScale, Text } from '@/shared/ui';
 
 type SummaryBulletProps = { bullet: Schemas['BulletResponse']; onPress: () => void };
 
@@ -15,7 +15,6 @@ export function SummaryBullet({
 }: SummaryBulletProps) {
   const { t } = useTranslation('summaries');
   const styles = useStyles();
-  const sender = useUser(senderId);
   const name = useUserName(senderId, 'first');
   return (
     <PressableScale
@@ -25,7 +24,7 @@ export function SummaryBullet({
       style={[styles.bullet, mentionsViewer && styles.mention]}
       onPress={onPress}
     >
-      <Avatar id={senderId} name={sender?.displayName ?? ''} url={sender?.avatarUrl} size={32} />
+      <UserAvatar userId={senderId} size={32} />
       <Text style={styles.text}>
         <Text weight="bold" style={styles.text}>
           {t('speaker', { name })}

@@ -9,10 +9,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useUser } from '@/features/profile';
+import { UserAvatar, useUser } from '@/features/profile';
 import { useAppNavigation } from '@/shared/navigation';
 import { emotionColors, spacing } from '@/shared/theme';
-import { Avatar, getHitSlop, PressableScale } from '@/shared/ui';
+import { getHitSlop, PressableScale } from '@/shared/ui';
 
 import { useMessageContext } from './message-context';
 
@@ -66,14 +66,7 @@ function SenderAvatar({ senderId }: { senderId: string }) {
   const { t } = useTranslation('messages');
   const navigation = useAppNavigation();
   const sender = useUser(senderId);
-  const avatar = (
-    <Avatar
-      id={senderId}
-      name={sender?.displayName ?? ''}
-      url={sender?.avatarUrl}
-      size={AVATAR_SIZE}
-    />
-  );
+  const avatar = <UserAvatar userId={senderId} size={AVATAR_SIZE} />;
   if (!sender) return avatar;
   return (
     <PressableScale

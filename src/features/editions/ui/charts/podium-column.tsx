@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useUserName } from '@/features/conversations';
-import { useUser } from '@/features/profile';
+import { UserAvatar } from '@/features/profile';
 import type { Schemas } from '@/shared/api';
 import { createThemedStyles, radii, useTheme } from '@/shared/theme';
-import { Avatar, Icon, Text } from '@/shared/ui';
+import { Icon, Text } from '@/shared/ui';
 
 import { getStageProgress } from '../../lib/reveal';
 import { CountUp } from '../viewer/count-up';
@@ -38,7 +38,6 @@ export function PodiumColumn(props: PodiumColumnProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { reveal, palette } = useSlide();
-  const user = useUser(userId);
   const firstName = useUserName(userId, 'first');
   const name = useUserName(userId, 'full');
 
@@ -64,13 +63,7 @@ export function PodiumColumn(props: PodiumColumnProps) {
           <Icon icon={Crown} size={CROWN_SIZE} filled />
         </Entrance>
       )}
-      <Avatar
-        id={userId}
-        name={user?.displayName ?? ''}
-        url={user?.avatarUrl}
-        size={avatarSize}
-        style={styles.avatar}
-      />
+      <UserAvatar userId={userId} size={avatarSize} style={styles.avatar} />
       <Text
         weight="bold"
         numberOfLines={1}

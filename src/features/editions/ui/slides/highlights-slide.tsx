@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useUserName } from '@/features/conversations';
 import { getDisplayText, useViewer } from '@/features/messages';
-import { useUser } from '@/features/profile';
+import { UserAvatar } from '@/features/profile';
 import type { Schemas } from '@/shared/api';
 import { getDirectionStyle } from '@/shared/lib/text-direction';
 import { pastels, radii, useTheme } from '@/shared/theme';
-import { Avatar, Button, PressableScale, Tag, Text } from '@/shared/ui';
+import { Button, PressableScale, Tag, Text } from '@/shared/ui';
 
 import { getPalette } from '../../lib/palette';
 import { Entrance } from '../viewer/entrance';
@@ -55,7 +55,6 @@ function HighlightCard({ highlight, index, onOpenMessage }: HighlightCardProps) 
   const { t } = useTranslation('editions');
   const theme = useTheme();
   const { isCompact } = useSlide();
-  const sender = useUser(message.senderId);
   const senderName = useUserName(message.senderId, 'first');
   const { text, isTranslated } = getDisplayText(message, useViewer());
   const palette = getPalette(CARD_PASTELS[index] ?? pastels.mint, theme);
@@ -79,10 +78,8 @@ function HighlightCard({ highlight, index, onOpenMessage }: HighlightCardProps) 
           {t('highlights.quote', { text })}
         </Text>
         <View style={styles.source}>
-          <Avatar
-            id={message.senderId}
-            name={sender?.displayName ?? ''}
-            url={sender?.avatarUrl}
+          <UserAvatar
+            userId={message.senderId}
             size={30}
             style={[styles.avatar, { borderColor: theme.colors.ink }]}
           />
