@@ -1,4 +1,7 @@
 import { createUser, expect, makeFriends, sendVoice, test } from './support';
+import { dragPointer } from './support/gestures';
+import { openConversation } from './support/messages';
+import { createUsers, getButton } from './support/people';
 
 const SHORT_SPEECH = 'Wait, this Friday?';
 const LONG_SPEECH = 'I got the tickets. We land on Friday at six, so dinner by the river. '.repeat(
@@ -15,7 +18,6 @@ async function openChatWithVoices(openApp, speeches) {
   return page;
 }
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getSlider = (page) => page.getByRole('slider', { name: 'Playback position' });
 const readPosition = async (page) => Number(await getSlider(page).getAttribute('aria-valuenow'));
 
@@ -36,11 +38,9 @@ test('dragging along the waveform seeks', async ({ openApp }) => {
   await getButton(page, 'Pause voice message').click();
   const { x, y, width, height } = await getSlider(page).boundingBox();
   const durationSeconds = Number(await getSlider(page).getAttribute('aria-valuemax'));
+  const getPoint = (fraction) => ({ x: x + fraction * width, y: y + height / 2 });
 
-  await page.mouse.move(x + 0.1 * width, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + 0.75 * width, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  await dragPointer(page, getPoint(0.1), getPoint(0.75));
 
   await expect.poll(async () => (await readPosition(page)) / durationSeconds).toBeCloseTo(0.75, 1);
 });
@@ -55,6 +55,22 @@ test('the mini player takes over outside the conversation and leads back', async
 
   await expect(getSlider(page)).toBeVisible();
   await expect(getButton(page, 'Play voice message')).toBeVisible();
+});
+
+test('the mini player controls a message from inside another conversation', async ({ openApp }) => {
+  const [mira, lucia, kenji] = await createUsers('Mira Kova', 'Lucía Ortega', 'Kenji Sato');
+  await sendVoice(lucia, await makeFriends(mira, lucia), LONG_SPEECH);
+  await makeFriends(mira, kenji);
+  const page = await openConversation(await openApp(mira), 'Lucía Ortega');
+  await getButton(page, 'Play voice message').click();
+  await getButton(page, 'Back').click();
+
+  await openConversation(page, 'Kenji Sato');
+  await getButton(page, 'Pause').click();
+  await page.getByRole('button', { name: /Show the message from Lucía/ }).click();
+
+  await expect(getSlider(page)).toBeVisible();
+  await expect(getButton(page, 'Resume')).toBeHidden();
 });
 
 test('a played message resumes offline', async ({ openApp }) => {

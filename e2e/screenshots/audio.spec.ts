@@ -1,4 +1,5 @@
 import { capture, createGroup, createUser, expect, sendText, sendVoice, test } from '../support';
+import { getButton, getChat } from '../support/people';
 import { lockRecording, pressRecordButton, waitForRecordedSeconds } from '../support/recording';
 
 const LONG_SPEECH = 'I got the tickets. We land on Friday at six, so dinner by the river? '.repeat(
@@ -18,8 +19,6 @@ async function openGroup(openApp, options = {}) {
   await expect(page.getByTestId('message-bubble').getByText(/tickets/)).toBeVisible();
   return page;
 }
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('recording', async ({ openApp }) => {
   const page = await openGroup(openApp, { reducedMotion: 'no-preference' });
@@ -89,4 +88,8 @@ test('playback and the mini player', async ({ openApp }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Resume').click();
   await capture(page, 'playback-mini-player');
+
+  await getChat(page, 'Lucía Ortega').click();
+  await expect(page.getByText('Say hello')).toBeVisible();
+  await capture(page, 'playback-other-conversation');
 });

@@ -2,7 +2,7 @@ export { useAudioLevel, usePlayback } from './hooks/playback-context';
 export { useReadAloud } from './hooks/use-read-aloud';
 export { useTrackStatus } from './hooks/use-track-state';
 export type { Playback } from './lib/playback';
-export type { GetNextTrack, Track, TrackLocation, TrackSource } from './lib/track';
+export type { GetNextTrack, Track, TrackSource } from './lib/track';
 export { BAR_PITCH, getBarCount, WAVEFORM_HEIGHT } from './lib/waveform-bars';
 export { MiniPlayer } from './ui/mini-player';
 export { PlaybackProvider } from './ui/playback-provider';

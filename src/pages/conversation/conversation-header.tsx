@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Conversation, useConversationIdentity } from '@/features/conversations';
 import { useEmotionLabel } from '@/features/emotions';
-import { PlayingIndicator, useAudioLevel } from '@/features/playback';
+import { MiniPlayer, PlayingIndicator, useAudioLevel } from '@/features/playback';
 import { useAppNavigation } from '@/shared/navigation';
 import { sizes } from '@/shared/theme';
 import { BackHeader, IconButton, Orb, PressableScale, Text } from '@/shared/ui';
@@ -83,6 +83,10 @@ export function ConversationHeader({ conversation, onSummarize }: ConversationHe
           </PressableScale>
         </View>
       </BackHeader>
+      <MiniPlayer
+        openConversationId={conversationId}
+        onOpen={(location) => navigation.navigate('Conversation', location)}
+      />
       <ConversationMenu
         conversation={conversation}
         title={title}

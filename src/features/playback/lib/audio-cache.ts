@@ -3,7 +3,7 @@ import type { FileDirectory, FileService } from '@/shared/services/files';
 import type { FileSource } from './track';
 
 /** About 4.5 hours of 48 kbit/s audio. */
-export const MAX_CACHE_BYTES = 100_000_000;
+const MAX_CACHE_BYTES = 100_000_000;
 
 export type AudioCacheOptions = {
   accountId: string;

@@ -187,7 +187,7 @@ test('a deleted message stops and leaves the cache', async () => {
   const { playback, audioPlayer, files, playUntil } = createPlayback();
   await playUntil(trackA, 1000);
 
-  playback.forget('a');
+  playback.removeTrack('a');
   await flushPromises();
 
   expect(audioPlayer.current).toBeNull();

@@ -137,11 +137,16 @@ export class Playback {
   }
 
   /** Stops a deleted track, or the reading of its text, and removes what is stored of it. */
-  forget(trackId: string): void {
+  removeTrack(trackId: string): void {
     if (this.track?.id === trackId || this.track?.id === getReadAloudId(trackId)) this.stop();
     this.options.storage.remove(getPositionKey(trackId));
     // A file that cannot be removed now is evicted later.
     this.options.cache.remove(trackId).catch(() => undefined);
+  }
+
+  /** Stops the track if it belongs to a conversation that the account may no longer read. */
+  stopConversation(conversationId: string): void {
+    if (this.track?.location?.conversationId === conversationId) this.stop();
   }
 
   private isActive(): boolean {
@@ -197,7 +202,7 @@ export class Playback {
       this.pause();
     } else if (reason === 'failed') {
       // The cached file may be corrupt, so the next attempt downloads it again.
-      this.forget(track.id);
+      this.removeTrack(track.id);
       this.errorListeners.emit(new Error(`The player failed on track ${track.id}`));
     } else {
       this.positionMs = 0;

@@ -16,13 +16,18 @@ import { PlayingIndicator } from './playing-indicator';
 import { RemainingTime } from './remaining-time';
 import { SpeedButton } from './speed-button';
 
-type MiniPlayerProps = { onOpen: (location: TrackLocation) => void };
+type MiniPlayerProps = {
+  /** The conversation on screen, whose bubbles control their own tracks. */
+  openConversationId?: string;
+  onOpen: (location: TrackLocation) => void;
+};
 
 /** Controls the selected track outside its conversation. Renders nothing while there is none. */
-export function MiniPlayer({ onOpen }: MiniPlayerProps) {
+export function MiniPlayer({ openConversationId, onOpen }: MiniPlayerProps) {
   const playback = usePlayback();
   const track = useSyncExternalStore(playback.subscribe, playback.getTrack);
   if (!track || track.purpose === 'preview') return null;
+  if (track.location && track.location.conversationId === openConversationId) return null;
   return <MiniPlayerBar track={track} onOpen={onOpen} />;
 }
 

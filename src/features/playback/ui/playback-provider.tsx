@@ -39,7 +39,10 @@ export function PlaybackProvider({ children }: PropsWithChildren) {
 
     return combineCleanups(
       playback.subscribeToPosition(updateLevel),
-      realtime.on('message:deleted', ({ id }) => playback.forget(id)),
+      realtime.on('message:deleted', ({ id }) => playback.removeTrack(id)),
+      realtime.on('membership:changed', ({ conversationId, isMember }) => {
+        if (!isMember) playback.stopConversation(conversationId);
+      }),
       () => cache.cancelLoads(),
       () => playback.stop(),
     );

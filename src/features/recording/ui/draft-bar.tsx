@@ -18,7 +18,8 @@ export function DraftBar({ draft, filter }: { draft: VoiceDraft; filter: VoiceFi
 
   // The cached previews must not outlive a draft that is deleted or sent.
   useEffect(
-    () => () => VOICE_FILTERS.forEach((name) => playback.forget(getPreviewTrackId(draft, name))),
+    () => () =>
+      VOICE_FILTERS.forEach((name) => playback.removeTrack(getPreviewTrackId(draft, name))),
     [playback, draft],
   );
 
