@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { primeUsers } from '@/features/profile';
 import { ApiError } from '@/shared/api';
-import { useAccount } from '@/shared/session';
+import { useAccount, useSocketEvent } from '@/shared/session';
 
 export const MIN_SUMMARY_MESSAGE_COUNT = 20;
 
@@ -27,6 +27,10 @@ export function useSummary(conversationId: string, range?: SummaryRange) {
 
   // Only the server caches a summary, because it drops the words of deleted messages from it.
   const query = useQuery({ queryKey, queryFn: () => requestSummary(false), gcTime: 0 });
+  useSocketEvent('message:deleted', (message) => {
+    const isQuoted = query.data?.bullets.some(({ sequence }) => sequence === message.sequence);
+    if (message.conversationId === conversationId && isQuoted) void query.refetch();
+  });
   const regeneration = useMutation({
     mutationFn: () => requestSummary(true),
     onSuccess: (summary) => queryClient.setQueryData(queryKey, summary),

@@ -1,7 +1,7 @@
-import { buildUser, CONVERSATION_ID, PEER_ID } from '@test/builders';
+import { buildMessage, buildUser, CONVERSATION_ID, PEER_ID } from '@test/builders';
 import { renderWithProviders } from '@test/render';
 import { createTestAccount } from '@test/test-account';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/shared/api';
 
@@ -48,6 +48,18 @@ test('a bullet names its speaker and opens its message', async () => {
   fireEvent.press(await findButton(/Lucía: We land on Friday/));
 
   expect(onOpenMessage).toHaveBeenCalledWith(7);
+});
+
+test('a deleted message leaves the open summary', async () => {
+  const { routes, socket } = renderSheet();
+  await findButton(/We land on Friday/);
+  const bullets = [{ text: 'Dinner is at eight.', senderId: PEER_ID, sequence: 9 }];
+  routes[SUMMARY_ROUTE] = () => ({ ...SUMMARY, bullets });
+
+  act(() => socket.receive('message:deleted', buildMessage({ sequence: 7, text: null })));
+
+  expect(await findButton(/Dinner is at eight/)).toBeOnTheScreen();
+  expect(screen.queryByText(/We land on Friday/)).toBeNull();
 });
 
 test("a rate-limited Regenerate counts down the server's delay", async () => {
