@@ -18,7 +18,10 @@ function useCachedMessage(conversationId: string, messageId: string | null) {
   });
 }
 
-/** Returns a live message, null if the viewer may not read it, or undefined while it loads. */
+/**
+ * Returns a live message, or undefined while it loads. Returns null if the viewer may not read it,
+ * and after a failed request, which the next reconnect repeats.
+ */
 export function useMessage(
   conversationId: string,
   messageId: string | null,
@@ -27,7 +30,7 @@ export function useMessage(
   const cachedMessage = useCachedMessage(conversationId, messageId);
   const id = messageId ?? '';
 
-  const { data: fetchedMessage } = useQuery({
+  const { data: fetchedMessage, isError } = useQuery({
     queryKey: getMessageKey(conversationId, id),
     queryFn: async ({ queryKey }) => {
       const request = api.get('/messages/{id}', { path: { id } });
@@ -40,5 +43,7 @@ export function useMessage(
     gcTime: 0,
   });
 
-  return messageId === null ? null : (cachedMessage ?? fetchedMessage);
+  if (messageId === null) return null;
+  const message = cachedMessage ?? fetchedMessage;
+  return message === undefined && isError ? null : message;
 }
