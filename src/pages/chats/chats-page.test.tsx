@@ -1,12 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ConversationsProvider } from '@/features/conversations';
 import { MessagesProvider } from '@/features/messages';
 import { OutboxProvider, useOutbox } from '@/features/outbox';
 import errors from '@/i18n/locales/en/errors.json';
+import { ApiError } from '@/shared/api';
 import {
   buildConversation,
+  buildMessage,
   buildProfile,
   buildUser,
   CONVERSATION_ID,
@@ -19,7 +21,12 @@ import { ChatsPage } from './chats-page';
 
 const Stack = createNativeStackNavigator();
 
-function renderChats(conversation = buildConversation()) {
+// The list renders batches of rows from timers. Real ones would fire outside `act`.
+jest.useFakeTimers();
+
+const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(100));
+
+async function renderChats(conversation = buildConversation()) {
   const context = createTestAccount({
     routes: {
       'GET /profile': () => buildProfile(),
@@ -53,6 +60,7 @@ function renderChats(conversation = buildConversation()) {
     </MessagesProvider>,
     { account: context.account },
   );
+  await flushUpdates();
   return { ...context, outbox: onOutbox.mock.lastCall[0] };
 }
 
@@ -60,10 +68,11 @@ const findChat = (name = /^Lucía Ortega,/) => screen.findByRole('button', { nam
 
 async function runAccessibilityAction(actionName) {
   fireEvent(await findChat(), 'accessibilityAction', { nativeEvent: { actionName } });
+  await flushUpdates();
 }
 
 test('pins through an accessibility action', async () => {
-  renderChats();
+  await renderChats();
 
   await runAccessibilityAction('pin');
 
@@ -71,7 +80,7 @@ test('pins through an accessibility action', async () => {
 });
 
 test('offers Leave on a pinned avatar through an accessibility action', async () => {
-  renderChats(buildConversation({ pinned: true }));
+  await renderChats(buildConversation({ pinned: true }));
 
   await runAccessibilityAction('leave');
 
@@ -79,18 +88,16 @@ test('offers Leave on a pinned avatar through an accessibility action', async ()
 });
 
 test('explains that pinning failed offline', async () => {
-  const { services } = renderChats();
-  await findChat();
+  const { services } = await renderChats();
   act(() => services.network.setOnline(false));
 
   await runAccessibilityAction('pin');
 
-  await waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(errors.offline));
+  expect(screen.getByRole('alert')).toHaveTextContent(errors.offline);
 });
 
 test('previews an unsent message', async () => {
-  const { services, outbox } = renderChats();
-  await findChat();
+  const { services, outbox } = await renderChats();
   act(() => services.network.setOnline(false));
 
   act(() => void outbox.sendText({ conversationId: CONVERSATION_ID, text: 'On my way' }));
@@ -98,8 +105,26 @@ test('previews an unsent message', async () => {
   expect(await findChat(/Waiting to send, You: On my way/)).toBeTruthy();
 });
 
+test('previews a refused message, also when a later one is waiting', async () => {
+  const { services, socket, outbox } = await renderChats();
+  socket.handlers['message:send'] = () => Promise.reject(new ApiError('blocked'));
+  await act(async () => void outbox.sendText({ conversationId: CONVERSATION_ID, text: 'Refused' }));
+  act(() => services.network.setOnline(false));
+
+  act(() => void outbox.sendText({ conversationId: CONVERSATION_ID, text: 'Waiting' }));
+
+  expect(await findChat(/Not sent, You: Refused/)).toHaveTextContent(/Not sent:\s*Refused/);
+});
+
+test('an Arabic preview runs right to left', async () => {
+  const text = 'أرسل PDF الآن!';
+  await renderChats(buildConversation({ lastMessage: buildMessage({ text }) }));
+
+  expect(screen.getByText(text)).toHaveStyle({ writingDirection: 'rtl' });
+});
+
 test('titles a chat with a deleted account', async () => {
-  renderChats(buildConversation({ memberIds: [OWN_ID] }));
+  await renderChats(buildConversation({ memberIds: [OWN_ID] }));
 
   expect(await findChat(/^Deleted user,/)).toBeTruthy();
 });

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { MessagePreview } from '@/features/conversations';
+import { getDirectionStyle } from '@/shared/lib/text-direction';
 import { Icon, Text } from '@/shared/ui';
 
 export type ChatPreview = MessagePreview & { unsentStatus?: 'queued' | 'failed' };
@@ -46,7 +47,12 @@ export function PreviewLine({ preview, compact = false }: PreviewLineProps) {
           {prefix}
         </Text>
       ) : null}
-      <Text variant="caption" color={textColor} numberOfLines={1} style={[styles.text, textStyle]}>
+      <Text
+        variant="caption"
+        color={textColor}
+        numberOfLines={1}
+        style={[styles.text, textStyle, getDirectionStyle(preview.text)]}
+      >
         {preview.text}
       </Text>
     </View>

@@ -10,3 +10,11 @@ export function getDirectionStyle(text: string): TextStyle {
     ? { writingDirection: 'rtl', textAlign: 'right' }
     : { writingDirection: 'ltr', textAlign: 'left' };
 }
+
+/**
+ * Wraps a right-to-left name in a Unicode isolate, so that it cannot reorder its sentence. The
+ * left-to-right mark is for text engines that detect the direction from inside an isolate.
+ */
+export function isolateName(name: string): string {
+  return RIGHT_TO_LEFT_LETTER.test(name) ? `\u200E\u2068${name}\u2069` : name;
+}

@@ -1,10 +1,11 @@
 import type { getDisplayText } from '@/features/messages';
 import type { Schemas } from '@/shared/api';
 import { formatDuration } from '@/shared/lib/format-duration';
+import { isolateName } from '@/shared/lib/text-direction';
 
-import { getSystemText, isolateName, type SystemTextContext } from './system-text';
+import { getSystemText, type SystemTextContext } from './system-text';
 
-export type PreviewIcon = 'voice' | 'translated' | 'hidden' | 'call' | 'missedCall';
+type PreviewIcon = 'voice' | 'translated' | 'hidden' | 'call' | 'missedCall';
 
 export interface MessagePreview {
   icon?: PreviewIcon;

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Schemas } from '@/shared/api';
 import { formatDuration } from '@/shared/lib/format-duration';
+import { isolateName } from '@/shared/lib/text-direction';
 
 export interface SystemTextContext {
   t: TFunction<'conversations'>;
@@ -10,16 +11,6 @@ export interface SystemTextContext {
   actorName: string;
   /** The name of the user in `systemEvent.userId`. */
   memberName: string;
-}
-
-const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
-
-/**
- * Wraps a right-to-left name in a Unicode isolate, so that it cannot reorder its sentence. The
- * left-to-right mark is for text engines that detect the direction from inside an isolate.
- */
-export function isolateName(name: string): string {
-  return RIGHT_TO_LEFT_LETTER.test(name) ? `\u200E\u2068${name}\u2069` : name;
 }
 
 /** Describes a system message. Sentences about the viewer have their own keys, as verbs inflect. */
