@@ -2,10 +2,8 @@ export { ConversationsProvider, useConversationSync } from './hooks/conversation
 export {
   useAddMember,
   useCreateGroup,
-  useLeaveConversation,
   useRemoveMember,
   useRenameGroup,
-  useUpdateMembership,
 } from './hooks/use-conversation-mutations';
 export {
   useConversation,
@@ -13,13 +11,14 @@ export {
   useMarkRead,
   useUnreadTotal,
 } from './hooks/use-conversations';
-export { type Conversation, MAX_UNREAD_COUNT } from './lib/conversation';
 export { useConversationIdentity } from './hooks/use-conversation-identity';
+export { useConversationOptions } from './hooks/use-conversation-options';
 export { useConversationPreferences } from './hooks/use-conversation-preferences';
 export { useGroupNameForm } from './hooks/use-group-name-form';
 export { useMessagePreview } from './hooks/use-message-preview';
 export { useSystemText } from './hooks/use-system-text';
 export { useUserName } from './hooks/use-user-name';
+export type { Conversation } from './lib/conversation';
 export { MAX_GROUP_SIZE } from './lib/group';
 export type { MessagePreview } from './lib/preview';
 export { ConversationAvatar } from './ui/conversation-avatar';

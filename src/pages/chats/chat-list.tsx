@@ -4,15 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { LeaveDialog } from '@/features/conversations';
-import type { Schemas } from '@/shared/api';
+import { type Conversation, LeaveDialog } from '@/features/conversations';
 import { spacing } from '@/shared/theme';
 
 import { ChatMenu } from './chat-menu';
 import { ChatRow } from './chat-row';
 import { PinnedChat } from './pinned-chat';
-
-type Conversation = Schemas['ConversationResponse'];
 
 export function ChatList({ conversations }: { conversations: Conversation[] }) {
   const { t } = useTranslation('conversations');

@@ -17,8 +17,8 @@ export const ChatRow = memo(function ChatRow({ onSwipeStart, ...item }: ChatRowP
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
-  const { title, avatar, preview, time, togglePinned, pressableProps } = useChatItem(item);
-  const { conversation, onLeave } = item;
+  const { title, avatar, preview, time, options, pressableProps } = useChatItem(item);
+  const { conversation } = item;
 
   function handleSwipeStart() {
     setIsSwiped(true);
@@ -39,8 +39,8 @@ export const ChatRow = memo(function ChatRow({ onSwipeStart, ...item }: ChatRowP
       renderRightActions={() => (
         <SwipeActions
           visible={isSwiped}
-          onPin={() => closeAndRun(togglePinned)}
-          onLeave={() => closeAndRun(() => onLeave(conversation))}
+          onPin={() => closeAndRun(options.pin.onPress)}
+          onLeave={() => closeAndRun(options.leave.onPress)}
         />
       )}
       childrenContainerStyle={styles.cover}

@@ -3,20 +3,18 @@ import { useTranslation } from 'react-i18next';
 import type { AccessibilityActionEvent } from 'react-native';
 
 import {
+  type Conversation,
   useConversationIdentity,
-  useConversationPreferences,
+  useConversationOptions,
   useMessagePreview,
 } from '@/features/conversations';
 import { useEmotionLabel } from '@/features/emotions';
 import { usePendingMessages } from '@/features/outbox';
-import type { Schemas } from '@/shared/api';
 import { playHaptic } from '@/shared/lib/haptics';
 import { useDateFormatter } from '@/shared/lib/use-date-formatter';
 import { useAppNavigation } from '@/shared/navigation';
 
 import type { ChatPreview } from './preview-line';
-
-type Conversation = Schemas['ConversationResponse'];
 
 export type ChatItemProps = {
   conversation: Conversation;
@@ -43,7 +41,7 @@ export function useChatItem({ conversation, onOpenMenu, onLeave }: ChatItemProps
   const getEmotionLabel = useEmotionLabel();
   const { formatListDate } = useDateFormatter();
   const { title, avatar } = useConversationIdentity(conversation);
-  const { togglePinned, toggleMuted } = useConversationPreferences(conversation);
+  const options = useConversationOptions(conversation, () => onLeave(conversation));
   const preview = useChatPreview(conversation);
   const { id, pinned, muted, unreadCount, emotion, lastMessageAt } = conversation;
   const time = formatListDate(lastMessageAt);
@@ -58,17 +56,13 @@ export function useChatItem({ conversation, onOpenMenu, onLeave }: ChatItemProps
     pinned && t('chats.pinned'),
     muted && t('chats.muted'),
   ];
-  const actions = [
-    { name: 'pin', label: t(pinned ? 'actions.unpin' : 'actions.pin'), run: togglePinned },
-    { name: 'mute', label: t(muted ? 'actions.unmute' : 'actions.mute'), run: toggleMuted },
-    { name: 'leave', label: t('actions.leave'), run: () => onLeave(conversation) },
-  ];
+  const actions = Object.entries(options).map(([name, option]) => ({ name, ...option }));
 
   const pressableProps = {
     'aria-label': labelParts.filter(Boolean).join(', '),
     accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
-      actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
+      actions.find(({ name }) => name === nativeEvent.actionName)?.onPress(),
     onPress: () => navigation.navigate('Conversation', { conversationId: id }),
     onLongPress() {
       playHaptic('medium');
@@ -76,5 +70,5 @@ export function useChatItem({ conversation, onOpenMenu, onLeave }: ChatItemProps
     },
   };
 
-  return { title, avatar, preview, time, togglePinned, pressableProps };
+  return { title, avatar, preview, time, options, pressableProps };
 }

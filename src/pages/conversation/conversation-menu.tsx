@@ -1,8 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Pin from 'lucide-react-native/icons/pin';
-import PinOff from 'lucide-react-native/icons/pin-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
@@ -13,7 +8,7 @@ import {
   type Conversation,
   ConversationAvatar,
   LeaveDialog,
-  useConversationPreferences,
+  useConversationOptions,
 } from '@/features/conversations';
 import { MIN_SUMMARY_MESSAGE_COUNT } from '@/features/summaries';
 import { useAppNavigation } from '@/shared/navigation';
@@ -39,9 +34,9 @@ export function ConversationMenu({
 }: ConversationMenuProps) {
   const { t } = useTranslation(['messages', 'conversations']);
   const navigation = useAppNavigation();
-  const { togglePinned, toggleMuted } = useConversationPreferences(conversation);
   const [isLeaving, setIsLeaving] = useState(false);
-  const { kind, muted, pinned, firstSequence, lastSequence } = conversation;
+  const { mute, pin, leave } = useConversationOptions(conversation, () => setIsLeaving(true));
+  const { kind, firstSequence, lastSequence } = conversation;
   const isGroup = kind === 'group';
   const canSummarize = lastSequence - firstSequence + 1 >= MIN_SUMMARY_MESSAGE_COUNT;
 
@@ -52,22 +47,9 @@ export function ConversationMenu({
       onPress: onOpenDetails,
     },
     canSummarize && { label: t('menu.summary'), icon: Sparkles, onPress: onSummarize },
-    {
-      label: t(`conversations:actions.${muted ? 'unmute' : 'mute'}`),
-      icon: muted ? Bell : BellOff,
-      onPress: toggleMuted,
-    },
-    {
-      label: t(`conversations:actions.${pinned ? 'unpin' : 'pin'}`),
-      icon: pinned ? PinOff : Pin,
-      onPress: togglePinned,
-    },
-    {
-      label: t('conversations:actions.leave'),
-      icon: LogOut,
-      destructive: true,
-      onPress: () => setIsLeaving(true),
-    },
+    mute,
+    pin,
+    leave,
   ];
 
   return (

@@ -37,7 +37,7 @@ export function useRenameGroup() {
   );
 }
 
-export function useUpdateMembership() {
+export function useUpdatePreferences() {
   return useConversationMutation(
     (api, { conversationId, ...body }: Target & Schemas['PreferencesRequest']) =>
       api.patch('/conversations/{id}/preferences', {

@@ -1,10 +1,10 @@
 import type { Schemas } from '@/shared/api';
 import { useErrorToast } from '@/shared/ui';
 
-import { useUpdateMembership } from './use-conversation-mutations';
+import { useUpdatePreferences } from './use-conversation-mutations';
 
 export function useConversationPreferences({ id, pinned, muted }: Schemas['ConversationResponse']) {
-  const { mutateAsync, isPending, variables } = useUpdateMembership();
+  const { mutateAsync, isPending, variables } = useUpdatePreferences();
   const showError = useErrorToast();
 
   // Pinning unmounts the caller's row, which would drop an `onError` passed to `mutate`.
