@@ -8,6 +8,7 @@ import {
   sendVoice,
   test,
 } from './support';
+import { openConversation, typeMessage } from './support/messages';
 import { restartOffline, setAirplaneMode } from './support/offline';
 import {
   createUsers,
@@ -26,16 +27,6 @@ async function createChat() {
   return { mira, samir, conversation: await makeFriends(mira, samir) };
 }
 
-async function openConversation(page, title) {
-  await getChat(page, title).click();
-  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
-}
-
-async function typeAndSend(page, text) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await getButton(page, 'Send').click();
-}
-
 async function fetchMessages(user, conversation) {
   return (await callApi(user, 'GET', `/conversations/${conversation.id}/messages`)).items;
 }
@@ -48,7 +39,7 @@ test('acceptance 10: a text sent in airplane mode shows a clock, then sends', as
   await openConversation(page, 'Samir Aziz');
   await setAirplaneMode(page, true);
 
-  await typeAndSend(page, 'Save me a seat');
+  await typeMessage(page, 'Save me a seat');
   await expect(getClocks(page)).toBeVisible();
   await setAirplaneMode(page, false);
 
@@ -64,10 +55,10 @@ test('acceptance 10: text, voice and text keep their order through an offline re
   const page = await openApp(mira);
   await openConversation(page, 'Samir Aziz');
   await setAirplaneMode(page, true);
-  await typeAndSend(page, 'Before the recording');
+  await typeMessage(page, 'Before the recording');
   await holdToRecord(page, 5);
   await expect(getClocks(page)).toHaveCount(2);
-  await typeAndSend(page, 'After the recording');
+  await typeMessage(page, 'After the recording');
 
   await restartOffline(page);
   await openConversation(page, 'Samir Aziz');
@@ -170,7 +161,7 @@ test("a sent message appears once on the user's other device", async ({ openApp 
   const page = await openApp(mira);
   await openConversation(page, 'Samir Aziz');
 
-  await typeAndSend(page, 'From my phone');
+  await typeMessage(page, 'From my phone');
 
   await expect(getBubbles(otherDevice)).toHaveText([/From my phone/]);
   await expect(getBubbles(page)).toHaveText([/From my phone/]);
@@ -209,7 +200,7 @@ test('a refused message offers Retry, which sends it once that is possible', asy
   const page = await openApp(mira);
   await openConversation(page, 'Samir Aziz');
   await setAirplaneMode(page, true);
-  await typeAndSend(page, 'Still there?');
+  await typeMessage(page, 'Still there?');
   await callApi(samir, 'PUT', `/blocks/${mira.id}`);
   await setAirplaneMode(page, false);
   await expect(page.getByRole('img', { name: 'Not sent' })).toBeVisible();
@@ -228,7 +219,7 @@ test('a pending bubble becomes the sent one without leaving the screen', async (
   const page = await openApp(mira);
   await openConversation(page, 'Samir Aziz');
   await setAirplaneMode(page, true);
-  await typeAndSend(page, 'No flicker');
+  await typeMessage(page, 'No flicker');
   const pendingBubble = await getBubbles(page).elementHandle();
 
   await setAirplaneMode(page, false);

@@ -4,7 +4,7 @@ import { getAppUrl, getServerUrl } from './environment';
 import type { TestAccount } from './users';
 
 export interface OpenAppOptions extends BrowserContextOptions {
-  /** Runs before the app loads: the place for routes, init scripts and a fake clock. */
+  /** Runs before the app loads, to install routes, init scripts or a fake clock. */
   beforeLoad?: (page: Page) => Promise<unknown>;
 }
 

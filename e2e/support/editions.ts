@@ -4,6 +4,7 @@ import type { components } from '@/generated/api';
 
 import { callApi } from './api';
 import { sendText } from './conversations';
+import { dragPointer } from './gestures';
 import { setEmotion } from './messages';
 import { openTab } from './people';
 import type { TestUser } from './users';
@@ -61,8 +62,5 @@ export async function swipeSlide(
   y = 150,
 ): Promise<void> {
   const [startX, endX] = direction === 'forward' ? [340, 60] : [60, 340];
-  await page.mouse.move(startX, y);
-  await page.mouse.down();
-  await page.mouse.move(endX, y, { steps: 10 });
-  await page.mouse.up();
+  await dragPointer(page, { x: startX, y }, { x: endX, y });
 }

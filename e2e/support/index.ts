@@ -4,5 +4,4 @@ export { callApi } from './api';
 export { capture } from './capture';
 export { createGroup, makeFriends, sendFriendRequest, sendText, sendVoice } from './conversations';
 export { test } from './fixtures';
-export { MICROPHONE_SPEECH } from './speech';
-export { createAccount, createEmail, createUser, getSignInCode, type TestUser } from './users';
+export { createAccount, createEmail, createUser, getSignInCode } from './users';

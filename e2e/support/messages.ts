@@ -2,10 +2,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { callApi } from './api';
 import { createGroup, sendText } from './conversations';
+import { longPress, swipeLeft } from './gestures';
 import { createUsers, getButton, getChat } from './people';
 import type { TestUser } from './users';
-
-const LONG_PRESS_MS = 600;
 
 const TRIP_TEXTS = [
   'I got the tickets. We land on Friday at six.',
@@ -78,7 +77,7 @@ export function getBubble(page: Page, text: string | RegExp): Locator {
 }
 
 export async function openMessageMenu(page: Page, text: string | RegExp): Promise<void> {
-  await getMessageText(page, text).click({ delay: LONG_PRESS_MS });
+  await longPress(getMessageText(page, text));
 }
 
 export async function chooseMessageAction(page: Page, text: string | RegExp, action: string) {
@@ -87,13 +86,7 @@ export async function chooseMessageAction(page: Page, text: string | RegExp, act
 }
 
 export async function swipeMessage(page: Page, text: string): Promise<void> {
-  const messageText = getMessageText(page, text);
-  await messageText.hover();
-  const { x, y, width, height } = (await messageText.boundingBox())!;
-  await page.mouse.move(x + width - 4, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 104, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(getMessageText(page, text), { inset: 4, distance: 100 });
 }
 
 /** Scrolls towards older messages. */

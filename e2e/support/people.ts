@@ -1,10 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { callApi } from './api';
+import { longPress, swipeLeft } from './gestures';
 import { createUser, type TestUser } from './users';
-
-/** Exceeds the 500 ms after which a press counts as long. */
-const LONG_PRESS_MS = 800;
 
 export function getTab(page: Page, name: string): Locator {
   return page.getByRole('tab', { name: new RegExp(`^${name}`) });
@@ -63,17 +61,11 @@ export async function openGroupSettings(page: Page, title: string): Promise<void
 }
 
 export async function openChatMenu(chat: Locator): Promise<void> {
-  await chat.click({ delay: LONG_PRESS_MS });
+  await longPress(chat);
 }
 
 export async function swipeChat(page: Page, title: string): Promise<void> {
-  const chat = getChat(page, title);
-  await chat.hover();
-  const { x, y, width, height } = (await chat.boundingBox())!;
-  await page.mouse.move(x + width - 40, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 220, y + height / 2, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(getChat(page, title), { inset: 40, distance: 180 });
 }
 
 export async function confirmDialog(page: Page, label: string): Promise<void> {
