@@ -17,7 +17,7 @@ export function createSessionServices(serverUrl?: string) {
 }
 
 /** Answers from `routes`, with 404 for any other route, and records each request. */
-export function createFakeTransport(
+function createFakeTransport(
   network: NetworkService,
   routes: Routes,
   requests: HttpRequest[] = [],

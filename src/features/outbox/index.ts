@@ -4,6 +4,5 @@ export {
   useUnsentCount,
   useUploadProgress,
 } from './hooks/use-pending-messages';
-export type { Outbox } from './lib/outbox';
-export type { TextInput, VoiceInput } from './lib/outbox-entry';
+export type { VoiceInput } from './lib/outbox-entry';
 export type { PendingMessage } from './lib/pending-message';

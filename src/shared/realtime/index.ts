@@ -1,2 +1,2 @@
-export type { ClientEventName, ClientPayload, ServerEventName, ServerEvents } from './events';
+export type { ServerEventName, ServerEvents } from './events';
 export { type ConnectionStatus, createSocket, Realtime } from './realtime';

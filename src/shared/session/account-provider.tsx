@@ -32,12 +32,6 @@ export function useApi(): ApiClient {
   return useAccount().api;
 }
 
-/** Resolves a server-relative path, such as `avatarUrl`, to an absolute URL. */
-export function useServerUrl(path: string | null | undefined): string | undefined {
-  const { serverUrl } = useAccount();
-  return path ? serverUrl + path : undefined;
-}
-
 export function useIsOnline(): boolean {
   const { network } = useAccount().services;
   return useSyncExternalStore(network.subscribe, network.isOnline);

@@ -6,8 +6,6 @@ export {
   useConnectionStatus,
   useIsForeground,
   useIsOnline,
-  useServerUrl,
   useSocketEvent,
 } from './account-provider';
-export type { SessionState } from './session';
 export { SessionProvider, useSession, useSessionState } from './session-provider';

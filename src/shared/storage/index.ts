@@ -5,5 +5,5 @@ export {
   deleteAccountStores,
   openAccountStores,
 } from './account-stores';
-export { createStateStorage, readJson, writeJson } from './json';
+export { readJson, writeJson } from './json';
 export { persistedQueryOptions, QueryPersister } from './query-persister';

@@ -4,7 +4,7 @@ import { useRequiredContext } from '@/shared/lib/required-context';
 
 import { ConfirmDialog, type ConfirmDialogProps } from './confirm-dialog';
 
-export type ConfirmOptions = Pick<
+type ConfirmOptions = Pick<
   ConfirmDialogProps,
   'title' | 'message' | 'confirmLabel' | 'cancelLabel' | 'destructive'
 >;

@@ -2,8 +2,8 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguages } from '@/features/profile';
-import { Chip, ErrorState, OptionSheet, SkeletonRows, Tag } from '@/shared/ui';
+import { useLanguageName, useLanguages } from '@/features/profile';
+import { Chip, OptionSheet, QueryPlaceholder, Tag } from '@/shared/ui';
 
 type LanguageControlProps = {
   /** A `tag` shows the language's code, for the little room inside the bar. */
@@ -15,17 +15,16 @@ type LanguageControlProps = {
 /** Shows, and changes, the language in which a recording will be transcribed. */
 export function LanguageControl({ variant, language, onSelect }: LanguageControlProps) {
   const { t } = useTranslation('composer');
-  const { data, error, refetch } = useLanguages();
+  const query = useLanguages();
+  const getLanguageName = useLanguageName();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const languages = data ?? [];
-  const name =
-    languages.find(({ code }) => code === language)?.nativeName ?? language.toUpperCase();
+  const name = getLanguageName(language);
   const controlProps = {
     'aria-label': t('language.label', { language: name }),
     onPress: () => setIsSheetVisible(true),
   };
 
-  const options = [...languages]
+  const options = [...(query.data ?? [])]
     .sort((a, b) => Number(b.canTranscribe) - Number(a.canTranscribe))
     .map((option) => ({
       label: option.nativeName,
@@ -48,8 +47,7 @@ export function LanguageControl({ variant, language, onSelect }: LanguageControl
         options={options}
         onClose={() => setIsSheetVisible(false)}
       >
-        {!data &&
-          (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows count={4} />)}
+        {!query.data && <QueryPlaceholder query={query} compact />}
       </OptionSheet>
     </>
   );

@@ -4,7 +4,7 @@ import type { Schemas } from '@/shared/api';
 export type Conversation = Schemas['ConversationResponse'];
 
 /** The server stops counting here. */
-export const MAX_UNREAD_COUNT = 1000;
+const MAX_UNREAD_COUNT = 1000;
 
 export interface Reader {
   accountId: string;

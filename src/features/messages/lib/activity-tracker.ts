@@ -12,7 +12,7 @@ export interface MemberActivity {
   kind: ActivityKind;
 }
 
-/** A sender repeats its activity this often, and a receiver forgets it after twice as long. */
+/** A sender repeats its activity this often, and it expires at a receiver after twice as long. */
 export const ACTIVITY_INTERVAL_MS = 3000;
 
 /** Tracks who is typing or recording. */

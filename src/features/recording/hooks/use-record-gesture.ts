@@ -4,7 +4,7 @@ import { type SharedValue, useSharedValue, withSpring } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 
 export const CANCEL_DISTANCE = 110;
-export const LOCK_DISTANCE = 72;
+const LOCK_DISTANCE = 72;
 
 /** How a hold ended. `interrupt` means that the system took the touch away. */
 export type HoldOutcome = 'release' | 'cancel' | 'lock' | 'interrupt';

@@ -14,7 +14,7 @@ import { useRecorderNotice } from '../hooks/use-recorder-state';
 const HINT_DURATION_MS = 2500;
 const EXPLANATION_DURATION_MS = 6000;
 
-/** Says why a recording did not start, or why it ended. Place it first in the composer. */
+/** Says why a recording did not start, or why it ended. Render it first in the composer. */
 export function RecorderNotice({ conversationId }: { conversationId: string }) {
   const { t } = useTranslation(['recording', 'common']);
   const styles = useStyles();

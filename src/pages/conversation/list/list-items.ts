@@ -11,7 +11,7 @@ export interface UnreadRange extends SummaryRange {
   count: number;
 }
 
-export interface MessageItem {
+interface MessageItem {
   type: 'message';
   key: string;
   message: Message;
