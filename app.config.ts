@@ -22,7 +22,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: permissionTexts,
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    // Voice messages and calls continue while the screen is locked.
+    infoPlist: { UIBackgroundModes: ['audio'] },
+    bundleIdentifier: APPLICATION_ID,
+  },
   android: {
     package: APPLICATION_ID,
     // The stored data is encrypted with a key that never leaves the phone's keystore.
@@ -39,6 +43,8 @@ const config: ExpoConfig = {
       'android.permission.MANAGE_OWN_CALLS',
     ],
     blockedPermissions: [
+      // Only the system holds this one; the call service requires it of its callers.
+      'android.permission.BIND_TELECOM_CONNECTION_SERVICE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
@@ -52,7 +58,11 @@ const config: ExpoConfig = {
       '@config-plugins/react-native-webrtc',
       { cameraPermission: CAMERA_PERMISSION, microphonePermission: MICROPHONE_PERMISSION },
     ],
-    ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: true }],
+    // On Android this option adds a service for lock-screen controls, which Murmo does not show.
+    [
+      'expo-audio',
+      { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false },
+    ],
     ['expo-contacts', { contactsPermission: CONTACTS_PERMISSION }],
     [
       'expo-image-picker',
@@ -62,7 +72,8 @@ const config: ExpoConfig = {
         microphonePermission: MICROPHONE_PERMISSION,
       },
     ],
-    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+    // No interface language is right-to-left, and mirroring would reverse the record gesture's layout.
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts), supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

@@ -45,6 +45,17 @@ test.each([
   expect(manifest).toContain(`<uses-permission android:name="android.permission.${name}"/>`);
 });
 
+test.each([
+  'BIND_TELECOM_CONNECTION_SERVICE',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_CONTACTS',
+  'WRITE_EXTERNAL_STORAGE',
+])('Android does not request %s', (name) => {
+  expect(manifest).not.toContain(`<uses-permission android:name="android.permission.${name}"/>`);
+});
+
 test('Android runs calls in a foreground service that may use the microphone', () => {
   const [service] = manifest.match(/<service [^>]*VoiceConnectionService[^>]*>/);
 

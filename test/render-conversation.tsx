@@ -17,6 +17,8 @@ import { createTestAccount, type Routes } from './test-account';
 /** Longer than the list's delay between two batches of rows. */
 const SETTLE_MS = 80;
 
+type TestAccount = ReturnType<typeof createTestAccount>;
+
 const Stack = createNativeStackNavigator<StackParamList>();
 
 export function flushUpdates(): Promise<void> {
@@ -33,6 +35,7 @@ async function waitUntilLoaded({ queryClient }: Account): Promise<void> {
 export async function renderConversation(
   messages: Partial<Schemas['MessageResponse']>[],
   routes: Routes = {},
+  beforeOpen?: (context: TestAccount & { server: FakeServer }) => Promise<void>,
 ) {
   const server = new FakeServer([CONVERSATION_ID]);
   for (const fields of messages) server.postMessage(CONVERSATION_ID, fields);
@@ -59,6 +62,7 @@ export async function renderConversation(
     services: { audioPlayer, speech },
   });
   await waitUntilLoaded(account);
+  await beforeOpen?.({ ...context, server });
   context.requests.length = 0;
 
   screen.rerender(

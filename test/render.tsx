@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -6,7 +5,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { AppProviders } from '@/app/app-providers';
 import type { Services } from '@/shared/services';
 import { AccountProvider, type Account } from '@/shared/session';
-import { ConfirmProvider } from '@/shared/ui';
+import { ConfirmProvider, SheetProvider } from '@/shared/ui';
 
 import { createTestServices } from './services';
 
@@ -19,7 +18,7 @@ export function createWrapper({ services, account }: ProviderOptions = {}) {
     const content = (
       <NavigationContainer>
         <ConfirmProvider>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetProvider>{children}</SheetProvider>
         </ConfirmProvider>
       </NavigationContainer>
     );

@@ -19,6 +19,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     files: createFakeFiles(),
     microphone: createFakeMicrophone(),
     photos: { pickSquarePhoto: async () => null },
+    screenReader: { focusView: () => undefined },
     sharing: { shareDownload: async () => undefined },
     speech: createFakeSpeech(),
     systemCalls: createFakeSystemCalls(),

@@ -22,6 +22,7 @@ export function createBrowserServices(serverUrl: string): Services {
     microphone: createBrowserMicrophone(),
     photos: createBrowserPhotos(),
     push: createBrowserPush(),
+    screenReader: { focusView: () => undefined },
     sharing: createBrowserSharing(),
     speech: createBrowserSpeech(),
     systemCalls: createBrowserSystemCalls(),

@@ -1,7 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-
 import { Notifications } from '@/features/notifications';
 import { AccountProvider, useSessionState } from '@/shared/session';
+import { SheetProvider, SheetUnderlay } from '@/shared/ui';
 
 import { NavigationRoot } from './navigation/navigation-root';
 import { OnboardingStack, SignedInStack } from './navigation/stacks';
@@ -25,9 +24,11 @@ export function SessionRouter() {
 function Onboarding({ route }: { route: 'SignIn' | 'ProfileSetup' }) {
   return (
     <NavigationRoot>
-      <BottomSheetModalProvider>
-        <OnboardingStack route={route} />
-      </BottomSheetModalProvider>
+      <SheetProvider>
+        <SheetUnderlay>
+          <OnboardingStack route={route} />
+        </SheetUnderlay>
+      </SheetProvider>
     </NavigationRoot>
   );
 }
@@ -36,10 +37,12 @@ function SignedIn() {
   return (
     <NavigationRoot>
       <SignedInProviders>
-        <BottomSheetModalProvider>
-          <SignedInStack />
-          <Notifications />
-        </BottomSheetModalProvider>
+        <SheetProvider>
+          <SheetUnderlay>
+            <SignedInStack />
+            <Notifications />
+          </SheetUnderlay>
+        </SheetProvider>
       </SignedInProviders>
     </NavigationRoot>
   );

@@ -7,6 +7,7 @@ import { createDataServices } from './data-services';
 import { createFiles } from './files';
 import { createMicrophone } from './microphone';
 import { createPhotos } from './photos';
+import { createScreenReader } from './screen-reader';
 import { createSharing } from './sharing';
 import { createSpeech } from './speech';
 import { createSystemCalls } from './system-calls';
@@ -21,6 +22,7 @@ export function createNativeServices(serverUrl: string): Services {
     files: createFiles(),
     microphone: createMicrophone(),
     photos: createPhotos(),
+    screenReader: createScreenReader(),
     sharing: createSharing(),
     speech: createSpeech(),
     systemCalls: createSystemCalls(),

@@ -37,3 +37,37 @@ test.each(['response has status 429', 'response has status: 429'])(
     await expect(createSharing().shareDownload(request)).rejects.toMatchObject({ status: 429 });
   },
 );
+
+describe('a stalled download', () => {
+  function startDownload() {
+    const download = jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockImplementation(
+        (_url, _file, { signal }) =>
+          new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error()))),
+      );
+    const result = createSharing().shareDownload(request);
+    return { result, options: download.mock.lastCall[2] };
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('times out after 15 s', async () => {
+    const { result } = startDownload();
+
+    jest.advanceTimersByTime(15_000);
+
+    await expect(result).rejects.toMatchObject({ code: 'timeout' });
+  });
+
+  test('gets another 15 s from each progress event', () => {
+    const { options } = startDownload();
+
+    jest.advanceTimersByTime(14_000);
+    options.onProgress({ bytesWritten: 1, totalBytes: -1 });
+    jest.advanceTimersByTime(14_000);
+
+    expect(options.signal.aborted).toBe(false);
+  });
+});

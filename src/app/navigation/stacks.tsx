@@ -33,7 +33,10 @@ export function OnboardingStack({ route }: { route: keyof typeof ONBOARDING_PAGE
 // No screen uses a native modal presentation, which on iOS would cover sheets and toasts.
 export function SignedInStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      // From iOS 26 a rightward drag anywhere goes back by default, also one that scrubs a waveform.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen
         name="Conversation"

@@ -4,10 +4,10 @@ export { useMessage } from './hooks/use-message';
 export {
   useCorrectTranscript,
   useDeleteMessage,
-  useReactToMessage,
   useRetranscribe,
   useSetEmotion,
 } from './hooks/use-message-mutations';
+export { useReactions } from './hooks/use-reactions';
 export { useTimeline } from './hooks/use-timeline';
 export { useViewer } from './hooks/use-viewer';
 export type { ActivityKind, MemberActivity } from './lib/activity-tracker';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConversation } from '@/features/conversations';
 import type { PageProps } from '@/shared/navigation';
-import { BackHeader, EmptyState, QueryPlaceholder, Screen } from '@/shared/ui';
+import { BackHeader, EmptyState, QueryPlaceholder, Screen, ScrollContent } from '@/shared/ui';
 
 import { ConversationView } from './conversation-view';
 import { ListSkeleton } from './list/list-skeleton';
@@ -17,13 +17,15 @@ export function ConversationPage({ route: { params }, navigation }: PageProps<'C
     <Screen background="conversationBackground">
       <BackHeader>{false}</BackHeader>
       {conversation === null ? (
-        <EmptyState
-          emotion="sadness"
-          title={t('page.noAccessTitle')}
-          message={t('page.noAccessMessage')}
-          actionLabel={t('page.backToChats')}
-          onAction={() => navigation.popTo('Tabs', { screen: 'Chats' })}
-        />
+        <ScrollContent>
+          <EmptyState
+            emotion="sadness"
+            title={t('page.noAccessTitle')}
+            message={t('page.noAccessMessage')}
+            actionLabel={t('page.backToChats')}
+            onAction={() => navigation.popTo('Tabs', { screen: 'Chats' })}
+          />
+        </ScrollContent>
       ) : (
         <QueryPlaceholder query={{ error, refetch }} skeleton={<ListSkeleton />} />
       )}

@@ -18,6 +18,7 @@ import { MessageContext, type MessageOverlay } from './message/message-context';
 import { MessageOverlays } from './message/message-overlays';
 import { ReplyBar } from './message/quote';
 import { PeerNotice } from './peer-notice';
+import { useMessageAnnouncement } from './use-message-announcement';
 
 type ConversationViewProps = { conversation: Conversation; params: StackParamList['Conversation'] };
 
@@ -26,6 +27,7 @@ export function ConversationView({ conversation, params }: ConversationViewProps
   const blockedIds = useBlockedIds();
   const messageWindow = useMessageWindow(conversation, params);
   const getNextTrack = useNextTrack(conversation.id);
+  useMessageAnnouncement(conversation);
   const [replyParent, setReplyParent] = useState<Message | null>(null);
   const [overlay, setOverlay] = useState<MessageOverlay | null>(null);
   const [summary, setSummary] = useState<{ range?: SummaryRange } | null>(null);

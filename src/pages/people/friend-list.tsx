@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFriends, type Person } from '@/features/friends';
 import { useLanguageName } from '@/features/profile';
+import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { useAppNavigation } from '@/shared/navigation';
 import {
   CardList,
@@ -45,6 +46,7 @@ export function FriendList({ showsSearchHint }: { showsSearchHint: boolean }) {
   const { t } = useTranslation('friends');
   const friendsQuery = useFriends();
   const friends = friendsQuery.data;
+  useAnnouncement(showsSearchHint ? t('search.tooShort') : null);
 
   return (
     <CardList
@@ -54,7 +56,7 @@ export function FriendList({ showsSearchHint }: { showsSearchHint: boolean }) {
       ListHeaderComponent={
         <>
           {showsSearchHint && (
-            <Text variant="secondary" color="secondaryText" align="center" aria-live="polite">
+            <Text variant="secondary" color="secondaryText" align="center">
               {t('search.tooShort')}
             </Text>
           )}

@@ -1,5 +1,6 @@
 import { create as createAxios, isAxiosError } from 'axios';
 
+import { startIdleTimeout } from '@/shared/lib/idle-timeout';
 import type { NetworkService } from '@/shared/services/network';
 
 import { ApiError } from './api-error';
@@ -72,13 +73,12 @@ export function createHttpTransport(options: HttpTransportOptions): HttpTranspor
     const abortRequest = () => controller.abort();
     request.signal?.addEventListener('abort', abortRequest);
     let isSettled = false;
-    let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    const timeout = startIdleTimeout(abortRequest, REQUEST_TIMEOUT_MS);
 
     // A file transfer times out after 15 s without progress, however long it takes in total.
     const handleProgress = ({ progress = 0 }: { progress?: number }) => {
       if (isSettled) return;
-      clearTimeout(timer);
-      timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+      timeout.restart();
       request.onProgress?.(progress);
     };
     const uploadOptions = {
@@ -108,7 +108,7 @@ export function createHttpTransport(options: HttpTransportOptions): HttpTranspor
       throw apiError;
     } finally {
       isSettled = true;
-      clearTimeout(timer);
+      timeout.clear();
       request.signal?.removeEventListener('abort', abortRequest);
     }
   };

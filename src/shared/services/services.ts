@@ -6,6 +6,7 @@ import type { FileService } from './files';
 import type { MicrophoneService } from './microphone';
 import type { PhotoService } from './photos';
 import type { PushService } from './push';
+import type { ScreenReaderService } from './screen-reader';
 import type { SharingService } from './sharing';
 import type { SpeechService } from './speech';
 import type { SystemCallService } from './system-calls';
@@ -21,6 +22,7 @@ export interface Services extends DataServices {
   photos: PhotoService;
   /** Absent unless the operator has connected a push network. */
   push?: PushService;
+  screenReader: ScreenReaderService;
   sharing: SharingService;
   speech: SpeechService;
   systemCalls: SystemCallService;

@@ -9,4 +9,4 @@ export {
   type Theme,
 } from './theme';
 export { getAvatarTint, getEmotionTint } from './tints';
-export { fonts, typography, type FontWeight, type TextVariant } from './typography';
+export { fonts, MAX_FONT_SCALE, typography, type FontWeight, type TextVariant } from './typography';

@@ -10,6 +10,9 @@ export const fonts = {
 
 export type FontWeight = keyof typeof fonts;
 
+/** Layouts hold up to 200% text. The largest size on iOS would be 357%. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: fonts.black, fontSize: 38, lineHeight: 42, letterSpacing: -1.4 },
   title: { fontFamily: fonts.black, fontSize: 30, lineHeight: 36, letterSpacing: -1 },

@@ -97,7 +97,7 @@ export function PillButton({
 const styles = StyleSheet.create({
   base: { alignItems: 'center', justifyContent: 'center' },
   button: { minHeight: sizes.button, borderRadius: radii.row, padding: 12 },
-  pill: { borderRadius: radii.pill, paddingVertical: 4 },
+  pill: { maxWidth: '100%', borderRadius: radii.pill, paddingVertical: 4 },
   content: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },

@@ -12,6 +12,8 @@ export function CardList<Item>({ footer, ...props }: CardListProps<Item>) {
   return (
     <FlatList
       renderScrollComponent={(scrollProps) => <ScrollContent {...scrollProps} footer={footer} />}
+      // Android's default detaches a header that scrolls away, and its text field loses the keyboard.
+      removeClippedSubviews={false}
       style={styles.list}
       ListHeaderComponentStyle={styles.section}
       ListFooterComponentStyle={styles.section}

@@ -34,6 +34,7 @@ export function Chip({ label, icon, selected, style, ...props }: ChipProps) {
         weight="semiBold"
         color={foreground}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
         {label}

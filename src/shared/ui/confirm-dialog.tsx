@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '@/shared/theme';
 
@@ -39,6 +39,11 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function requestCancel() {
+    if (!loading) onCancel();
+  }
+
   return (
     <Modal
       visible={visible}
@@ -47,12 +52,20 @@ export function ConfirmDialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={() => {
-        if (!loading) onCancel();
-      }}
+      onShow={Keyboard.dismiss}
+      onRequestClose={requestCancel}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
-        <View role="alertdialog" aria-label={title} style={styles.dialog}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.backdrop}
+        contentContainerStyle={styles.container}
+      >
+        <View
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={requestCancel}
+          style={styles.dialog}
+        >
           <View style={styles.texts}>
             <Text role="heading" variant="heading" align="center">
               {title}

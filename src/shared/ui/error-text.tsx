@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { useErrorMessage } from '@/shared/lib/use-error-message';
 
 import { Text } from './text';
@@ -5,10 +6,13 @@ import { Text } from './text';
 /** The translated text of a failed action. Renders nothing without an `error`. */
 export function ErrorText({ error }: { error: unknown }) {
   const getErrorMessage = useErrorMessage();
-  if (!error) return null;
+  const getText = () => (typeof error === 'string' ? error : getErrorMessage(error));
+  const text = error ? getText() : null;
+  useAnnouncement(text);
+  if (!text) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="secondary" color="danger" align="center">
-      {typeof error === 'string' ? error : getErrorMessage(error)}
+    <Text role="alert" variant="secondary" color="danger" align="center">
+      {text}
     </Text>
   );
 }

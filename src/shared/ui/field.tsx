@@ -2,7 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { createThemedStyles, fonts, radii, sizes, useTheme } from '@/shared/theme';
+import { useAnnouncement } from '@/shared/lib/use-announcement';
+import { createThemedStyles, fonts, MAX_FONT_SCALE, radii, sizes, useTheme } from '@/shared/theme';
 
 import { Icon } from './icon';
 import { PressableScale } from './pressable-scale';
@@ -18,6 +19,7 @@ type FieldProps = {
 function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   const styles = useStyles();
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text
@@ -33,7 +35,7 @@ function Field({ label, hint, error, children }: FieldProps & { children: ReactN
       {note ? (
         <Text
           role={error ? 'alert' : undefined}
-          aria-live={error ? 'polite' : undefined}
+
           variant="caption"
           color={error ? 'danger' : 'secondaryText'}
           style={styles.annotation}
@@ -73,6 +75,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.text}
           keyboardAppearance={scheme}
@@ -106,7 +109,7 @@ export function SelectField({ value, onPress, ...field }: SelectFieldProps) {
         pressedScale={0.985}
         style={styles.box}
       >
-        <Text variant="button" numberOfLines={1} style={styles.value}>
+        <Text variant="button" style={styles.value}>
           {value}
         </Text>
         <Icon icon={ChevronRight} color="secondaryText" />
@@ -141,5 +144,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     color: colors.text,
   },
   placeholder: { fontFamily: fonts.medium },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: 8 },
 }));

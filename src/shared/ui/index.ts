@@ -27,6 +27,7 @@ export { ScrollContent } from './scroll-content';
 export { SearchField } from './search-field';
 export { SectionHeader } from './section-header';
 export { Sheet } from './sheet';
+export { SheetProvider, SheetUnderlay } from './sheet-provider';
 export { Skeleton, SkeletonRows } from './skeleton';
 export { EmptyState, ErrorState, OfflineBanner, OfflineState } from './states';
 export { Tag } from './tag';

@@ -69,5 +69,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexBasis: MIN_PERSON_WIDTH,
   },
   texts: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.row },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: spacing.row,
+  },
 }));

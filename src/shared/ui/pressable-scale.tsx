@@ -1,4 +1,11 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { sizes } from '@/shared/theme';
@@ -8,6 +15,7 @@ const PRESSED_DIMMING = 0.15;
 const DISABLED_OPACITY = 0.4;
 
 export type PressableScaleProps = Omit<PressableProps, 'style'> & {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   pressedScale?: number;
   /** Whether to fade the control. The default is `disabled`. */

@@ -12,7 +12,7 @@ export type RowProps = Omit<PressableScaleProps, 'children'> & {
   title: string;
   subtitle?: string;
   icon?: IconComponent;
-  /** An avatar. It gives the row a bold, single-line title. */
+  /** An avatar. It gives the row a bold title of at most two lines. */
   leading?: ReactNode;
   value?: string;
   trailing?: ReactNode;
@@ -40,32 +40,34 @@ export function Row({
   const styles = useStyles();
   const { colors } = useTheme();
   const color = destructive ? 'danger' : 'text';
-  const lineLimit = leading ? 1 : undefined;
+  const lineLimit = leading ? 2 : undefined;
   const rowStyle = [styles.row, Boolean(leading) && styles.withLeading, style];
   const content = (
     <>
       {leading}
       {icon && <Icon icon={icon} color={color} />}
-      <View style={styles.texts}>
-        <Text
-          align="left"
-          color={color}
-          weight={leading || destructive ? 'bold' : 'medium'}
-          numberOfLines={lineLimit}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="secondaryText" align="left" numberOfLines={lineLimit}>
-            {subtitle}
+      <View style={styles.labels}>
+        <View style={styles.texts}>
+          <Text
+            align="left"
+            color={color}
+            weight={leading || destructive ? 'bold' : 'medium'}
+            numberOfLines={lineLimit}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" color="secondaryText" align="left" numberOfLines={lineLimit}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text color="secondaryText" style={styles.value}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text color="secondaryText" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {loading && <ActivityIndicator color={colors.secondaryText} />}
       {showChevron && !loading && <Icon icon={ChevronRight} color="secondaryText" />}
@@ -100,6 +102,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   withLeading: { gap: 12, paddingHorizontal: 12 },
-  texts: { flex: 1 },
-  value: { maxWidth: '40%' },
+  // The value wraps below a title that leaves it no room.
+  labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
 }));

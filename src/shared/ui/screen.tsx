@@ -19,6 +19,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   return (
     <View
+      // Hiding a flattened view from screen readers would move all its native children.
+      collapsable={false}
       style={[
         styles.screen,
         {

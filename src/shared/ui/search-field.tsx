@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, fonts, radii, useTheme } from '@/shared/theme';
+import { createThemedStyles, fonts, MAX_FONT_SCALE, radii, useTheme } from '@/shared/theme';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -29,6 +29,7 @@ export function SearchField({ style, ...props }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.text}
         keyboardAppearance={scheme}

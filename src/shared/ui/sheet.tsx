@@ -4,14 +4,17 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '@/shared/services';
 import { createThemedStyles, radii, spacing } from '@/shared/theme';
 
+import { getCoveredProps, useSheetStackEntry } from './sheet-provider';
 import { Text } from './text';
 
 export type SheetProps = {
@@ -29,8 +32,10 @@ export type SheetProps = {
  * provides do not reach it.
  */
 export function Sheet({ visible, ...props }: SheetProps) {
+  // Sheets are drawn above the navigator, and would cover a screen such as an incoming call.
+  const isPageFocused = useIsFocused();
   // Each opening mounts a new modal, which animates out when it unmounts.
-  return visible ? <PresentedSheet {...props} /> : null;
+  return visible && isPageFocused ? <PresentedSheet {...props} /> : null;
 }
 
 function PresentedSheet({
@@ -45,7 +50,11 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const { screenReader } = useServices();
+  const isCovered = useSheetStackEntry();
   const modalRef = useRef<BottomSheetModal>(null);
+  const headerRef = useRef<View>(null);
+  const hasOpened = useRef(false);
   const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -57,6 +66,13 @@ function PresentedSheet({
     });
     return () => subscription.remove();
   }, []);
+
+  // Also runs when the content's height changes, which must not move the screen reader's cursor.
+  function handleChange() {
+    if (hasOpened.current || !headerRef.current) return;
+    hasOpened.current = true;
+    screenReader.focusView(headerRef.current);
+  }
 
   function handleDismiss() {
     // The ref is null when the caller hid the sheet, and `onClose` must not run a second time.
@@ -76,6 +92,7 @@ function PresentedSheet({
       backgroundComponent={null}
       handleComponent={SheetHandle}
       style={styles.sheet}
+      onChange={handleChange}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -83,12 +100,13 @@ function PresentedSheet({
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
+          {...getCoveredProps(isCovered)}
           style={[styles.content, { paddingBottom: Math.max(keyboardHeight, insets.bottom) + 12 }]}
         >
           {title ? (
             <View style={styles.header}>
               {leading}
-              <View style={styles.titles}>
+              <View ref={headerRef} accessible style={styles.titles}>
                 <Text role="heading" variant="heading">
                   {title}
                 </Text>

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { useErrorMessage } from '@/shared/lib/use-error-message';
 import { createThemedStyles, radii, spacing, type Emotion } from '@/shared/theme';
 
@@ -62,12 +64,13 @@ type ErrorStateProps = Pick<EmptyStateProps, 'compact' | 'children'> & {
 
 export function ErrorState({ error, onRetry, ...props }: ErrorStateProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const message = useErrorMessage()(error);
+  useAnnouncement(message);
   return (
     <EmptyState
       emotion="sadness"
       title={t('errorTitle')}
-      message={getErrorMessage(error)}
+      message={message}
       actionLabel={t('retry')}
       onAction={() => onRetry()}
       {...props}
@@ -92,11 +95,14 @@ export function OfflineState({ compact }: Pick<EmptyStateProps, 'compact'>) {
 export function OfflineBanner({ visible }: { visible: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Every mounted tab has a banner.
+  const isPageFocused = useIsFocused();
+  useAnnouncement(visible && isPageFocused ? t('offline.banner') : null);
   if (!visible) return null;
   return (
-    <View role="status" aria-live="polite" style={styles.banner}>
+    <View role="status" style={styles.banner}>
       <Icon icon={WifiOff} size={14} color="secondaryText" />
-      <Text variant="caption" weight="semiBold" color="secondaryText">
+      <Text variant="caption" weight="semiBold" color="secondaryText" style={styles.bannerText}>
         {t('offline.banner')}
       </Text>
     </View>
@@ -115,11 +121,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   message: { maxWidth: 300 },
   action: { marginTop: 10 },
+  bannerText: { flexShrink: 1 },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
     gap: 6,
+    marginHorizontal: spacing.screen,
     marginBottom: spacing.row,
     paddingHorizontal: 12,
     paddingVertical: 6,

@@ -1,16 +1,17 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
+  type ColorName,
   fonts,
+  type FontWeight,
+  MAX_FONT_SCALE,
+  type TextVariant,
   typography,
   useTheme,
-  type ColorName,
-  type FontWeight,
-  type TextVariant,
 } from '@/shared/theme';
 
 /** Titles start large, so they scale less than body text and stay within the screen width. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.4,
   headline: 1.6,
@@ -34,7 +35,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

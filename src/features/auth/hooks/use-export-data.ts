@@ -15,6 +15,7 @@ export function useExportData() {
   const showError = useErrorToast();
 
   function toApiError(error: unknown): ApiError {
+    if (error instanceof ApiError) return error;
     if (error instanceof DownloadStatusError) {
       return new ApiError(error.status === TOO_MANY_REQUESTS ? 'rate_limited' : 'unknown');
     }

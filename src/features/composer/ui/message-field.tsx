@@ -2,7 +2,15 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, typography, useTheme } from '@/shared/theme';
+import { useAnnouncement } from '@/shared/lib/use-announcement';
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  typography,
+  useTheme,
+} from '@/shared/theme';
 import { Text } from '@/shared/ui';
 
 /** Keeps scrolled text clear of the field's rounded corners. */
@@ -23,6 +31,13 @@ export function MessageField({ text, remainingCount, trailing, ...inputProps }: 
   const { t } = useTranslation('composer');
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const counterText =
+    remainingCount === null
+      ? null
+      : t(remainingCount < 0 ? 'charactersOver' : 'charactersLeft', {
+          count: Math.abs(remainingCount),
+        });
+  useAnnouncement(remainingCount !== null && remainingCount < 0 ? counterText : null);
 
   return (
     <View style={styles.field}>
@@ -31,6 +46,7 @@ export function MessageField({ text, remainingCount, trailing, ...inputProps }: 
           aria-label={t('message')}
           value={text}
           multiline
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.text}
@@ -41,15 +57,12 @@ export function MessageField({ text, remainingCount, trailing, ...inputProps }: 
       </View>
       {remainingCount !== null && (
         <Text
-          aria-live="polite"
           variant="caption"
           weight="semiBold"
           color={remainingCount < 0 ? 'danger' : 'secondaryText'}
           style={styles.counter}
         >
-          {remainingCount < 0
-            ? t('charactersOver', { count: -remainingCount })
-            : t('charactersLeft', { count: remainingCount })}
+          {counterText}
         </Text>
       )}
     </View>

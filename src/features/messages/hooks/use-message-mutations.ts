@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { type MutationScope, useMutation } from '@tanstack/react-query';
 
 import type { ApiClient, Schemas } from '@/shared/api';
 import { useApi } from '@/shared/session';
@@ -13,10 +13,12 @@ const getPath = ({ id }: Target['message']) => ({ id });
 /** A mutation whose response is the changed message, which every cache then shows. */
 function useMessageMutation<Input>(
   sendRequest: (api: ApiClient, input: Input) => Promise<Message>,
+  scope?: MutationScope,
 ) {
   const api = useApi();
   const sync = useMessageSync();
   return useMutation({
+    scope,
     mutationFn: (input: Input) => sendRequest(api, input),
     onSuccess: (message) => sync.receiveMessage(message),
   });
@@ -28,12 +30,14 @@ export function useDeleteMessage() {
   );
 }
 
-/** A null `emoji` removes the viewer's reaction. */
-export function useReactToMessage() {
-  return useMessageMutation((api, { message, emoji }: Target & { emoji: string | null }) =>
-    emoji === null
-      ? api.delete('/messages/{id}/reaction', { path: getPath(message) })
-      : api.put('/messages/{id}/reaction', { path: getPath(message), body: { emoji } }),
+/** A null `emoji` removes the viewer's reaction. Requests run in order, so the last tap wins. */
+export function useReactToMessage(id: string) {
+  return useMessageMutation(
+    (api, { emoji }: { emoji: string | null }) =>
+      emoji === null
+        ? api.delete('/messages/{id}/reaction', { path: { id } })
+        : api.put('/messages/{id}/reaction', { path: { id }, body: { emoji } }),
+    { id: `reaction/${id}` },
   );
 }
 

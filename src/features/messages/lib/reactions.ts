@@ -7,6 +7,18 @@ export interface ReactionCount {
   count: number;
 }
 
+/** Returns `reactions` with the user's replaced by `emoji`, or removed if it is null. */
+export function setReaction(
+  reactions: Message['reactions'],
+  userId: string,
+  emoji: string | null,
+): Message['reactions'] {
+  const result = { ...reactions };
+  if (emoji === null) delete result[userId];
+  else result[userId] = emoji;
+  return result;
+}
+
 /** Counts the users of each emoji, most used first. */
 export function countReactions(reactions: Message['reactions']): ReactionCount[] {
   const counts = new Map<string, number>();

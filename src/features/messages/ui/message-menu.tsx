@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -12,6 +12,7 @@ import {
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '@/shared/services';
 import { createThemedStyles, radii, sizes, spacing } from '@/shared/theme';
 import { Icon, type IconComponent, PressableScale, Text } from '@/shared/ui';
 
@@ -44,6 +45,8 @@ export function MessageMenu({ onClose, ...content }: MessageMenuContent & { onCl
   const { t } = useTranslation(['messages', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { screenReader } = useServices();
+  const firstActionRef = useRef<View>(null);
   const paddingTop = insets.top + spacing.row;
   const indent = isOwn ? 0 : frame.x - spacing.screen;
   const maxBubbleWidth = useWindowDimensions().width - 2 * spacing.screen - indent;
@@ -58,6 +61,13 @@ export function MessageMenu({ onClose, ...content }: MessageMenuContent & { onCl
     return () => subscription.remove();
   }, [onClose]);
 
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      if (firstActionRef.current) screenReader.focusView(firstActionRef.current);
+    }, FADE_MS);
+    return () => clearTimeout(timeout);
+  }, [screenReader]);
+
   function selectAction(runAction: () => void) {
     onClose();
     runAction();
@@ -66,7 +76,7 @@ export function MessageMenu({ onClose, ...content }: MessageMenuContent & { onCl
   return (
     <Animated.View
       role="menu"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={t('actions.title')}
       entering={FadeIn.duration(FADE_MS)}
       exiting={FadeOut.duration(FADE_MS)}
@@ -106,10 +116,14 @@ export function MessageMenu({ onClose, ...content }: MessageMenuContent & { onCl
       <View aria-hidden style={[styles.bubble, { width: bubbleWidth, marginLeft: indent }]}>
         {bubble}
       </View>
-      <ScrollView bounces={false} style={[styles.actions, { marginLeft: indent }]}>
-        {actions.map(({ label, icon, isDestructive, onPress }) => (
+      <ScrollView
+        bounces={false}
+        style={[styles.actions, { maxWidth: maxBubbleWidth, marginLeft: indent }]}
+      >
+        {actions.map(({ label, icon, isDestructive, onPress }, index) => (
           <PressableScale
             key={label}
+            ref={index === 0 ? firstActionRef : undefined}
             role="menuitem"
             pressedScale={0.98}
             style={styles.action}
@@ -164,7 +178,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   actions: {
     flexGrow: 0,
     flexShrink: 1,
-    width: 232,
+    minWidth: 232,
+
     marginTop: spacing.row,
     borderRadius: radii.row,
     backgroundColor: colors.surface,
@@ -177,5 +192,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 16,
     paddingVertical: 6,
   },
-  actionLabel: { flex: 1 },
+  actionLabel: { flexGrow: 1, flexShrink: 1 },
 }));

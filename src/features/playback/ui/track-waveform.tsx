@@ -80,7 +80,8 @@ function Scrubber({ track, levels, onScrub }: ScrubberProps) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS ignores role="slider", and VoiceOver could not adjust the position.
+      accessibilityRole="adjustable"
       aria-label={t('position')}
       aria-valuemin={0}
       aria-valuemax={Math.floor(durationMs / 1000)}

@@ -76,7 +76,7 @@ test('a message keeps playing when its row is scrolled away', async () => {
 test('the increment accessibility action skips five seconds', async () => {
   const { audioPlayer } = await renderPlayers(['a']);
 
-  fireEvent(screen.getByRole('slider', { name: 'Playback position' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Playback position' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { useTheme } from '@/shared/theme';
 import { Icon, Text, TextField } from '@/shared/ui';
 
@@ -54,12 +55,13 @@ export function HandleField({ control }: { control: Control<ProfileFormValues> }
 function AvailabilityStatus({ availability }: { availability: HandleAvailability }) {
   const { t } = useTranslation('profile');
   const { colors } = useTheme();
+  useAnnouncement(availability === 'available' ? t('handle.available') : null);
   if (availability === 'checking') {
     return <ActivityIndicator aria-label={t('handle.checking')} color={colors.secondaryText} />;
   }
   if (availability !== 'available') return null;
   return (
-    <View aria-live="polite" style={styles.status}>
+    <View style={styles.status}>
       <Icon icon={Check} size={18} color="success" />
       <Text variant="secondary" weight="semiBold" color="success" maxFontSizeMultiplier={1.3}>
         {t('handle.available')}

@@ -19,7 +19,7 @@ export function CancelHint({ dragX }: { dragX: DragOffset['x'] }) {
   return (
     <Animated.View style={[styles.hint, followStyle]}>
       <Icon icon={ChevronLeft} size={16} />
-      <Text variant="secondary" weight="semiBold" numberOfLines={1}>
+      <Text variant="secondary" weight="semiBold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {t('slideToCancel')}
       </Text>
     </Animated.View>

@@ -36,7 +36,7 @@ type MessageListProps = {
 };
 
 export function MessageList({ conversation, items, messageWindow, topInset }: MessageListProps) {
-  const { timeline, target, showLatest } = messageWindow;
+  const { timeline, target, hasSkippedUnread, showLatest } = messageWindow;
   const { hasOlder, hasNewer, pageError, loadOlder, loadNewer } = timeline;
   const { othersReadSequence, unreadCount } = conversation;
   const listRef = useRef<FlatList<ListItem>>(null);
@@ -49,7 +49,7 @@ export function MessageList({ conversation, items, messageWindow, topInset }: Me
     visibleItems,
     target,
   });
-  useReadPosition(conversation.id, isReached ? visibleItems : []);
+  useReadPosition(conversation.id, isReached && !hasSkippedUnread ? visibleItems : []);
   const followsNewMessages = !hasNewer && unreadCount <= MAX_FOLLOWED_COUNT;
   const highlightedSequence = isReached && target.type === 'message' ? target.sequence : null;
 
@@ -97,6 +97,8 @@ export function MessageList({ conversation, items, messageWindow, topInset }: Me
         renderItem={renderItem}
         initialNumToRender={initialRowCount}
         windowSize={9}
+        // Android's default detaches the row that maintainVisibleContentPosition measures from.
+        removeClippedSubviews={false}
         // The list is inverted: its header and its top padding are at the bottom of the screen.
         ListHeaderComponent={
           hasNewer ? <ListEdge hasFailed={pageError !== null} onRetry={loadNewer} /> : null

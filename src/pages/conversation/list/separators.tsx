@@ -31,7 +31,7 @@ export function UnreadDivider({ count }: { count: number }) {
   return (
     <View style={styles.unread}>
       <View style={styles.rule} />
-      <Text role="heading" variant="caption" weight="bold">
+      <Text role="heading" variant="caption" weight="bold" align="center" style={styles.count}>
         {t('list.unread', { count })}
       </Text>
       <View style={styles.rule} />
@@ -60,6 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: 4,
     paddingHorizontal: spacing.screen,
   },
+  count: { flexShrink: 1 },
   rule: { flex: 1, height: 1, backgroundColor: colors.strongFill },
   system: {
     alignSelf: 'center',

@@ -80,5 +80,12 @@ export function useMessageWindow(conversation: Conversation, route: { sequence?:
     if (route !== initialRoute) showRouteMessage();
   }, [route, initialRoute]);
 
-  return { timeline, unreadRange, target, listKey, showMessage, showLatest };
+  // Offline, only the newest page is cached. Reading it must not mark the earlier messages read.
+  const oldestSequence = timeline.messages[0]?.sequence ?? 0;
+  const hasSkippedUnread =
+    target.type === 'unread' &&
+    timeline.hasOlder &&
+    oldestSequence > conversation.lastReadSequence + 1;
+
+  return { timeline, unreadRange, target, hasSkippedUnread, listKey, showMessage, showLatest };
 }

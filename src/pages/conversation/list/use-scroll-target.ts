@@ -1,5 +1,6 @@
 import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { getItemSequence, type ListItem } from './list-items';
 
@@ -46,6 +47,7 @@ export function useScrollTarget({ listRef, items, visibleItems, target }: Scroll
     target.type === 'latest' ? target : null,
   );
   const hasScrolled = useRef(false);
+  const isMotionReduced = useReducedMotion();
   const isReached = reachedTarget === target;
   const isRevealed = reachedTarget !== null;
 
@@ -62,7 +64,7 @@ export function useScrollTarget({ listRef, items, visibleItems, target }: Scroll
     listRef.current?.scrollToIndex({
       index,
       viewPosition: VIEW_POSITIONS[target.type],
-      animated: isRevealed && attemptCount === 0,
+      animated: isRevealed && attemptCount === 0 && !isMotionReduced,
     });
   });
 

@@ -47,8 +47,15 @@ export function ContentRow({
   const { startReply, showMessage, openOverlay, getNextTrack } = useMessageContext();
   const getFilterLabel = useFilterLabel();
   const reader = useMessageReader(message, senderName);
-  const { actions, accessibilityProps, canRespond, ownReaction, toggleReaction, confirmDeletion } =
-    useMessageActions({ message, pending, reader });
+  const {
+    actions,
+    accessibilityProps,
+    canRespond,
+    reactions,
+    ownReaction,
+    toggleReaction,
+    confirmDeletion,
+  } = useMessageActions({ message, pending, reader });
   const bubbleRef = useRef<View>(null);
   const replyToMessage = useCallback(() => startReply(message), [startReply, message]);
 
@@ -105,7 +112,7 @@ export function ContentRow({
         senderId={message.senderId}
         reactions={
           <ReactionCounts
-            reactions={message.reactions}
+            reactions={reactions}
             ownReaction={ownReaction}
             onToggle={toggleReaction}
           />

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useMessagePreview, useUserName } from '@/features/conversations';
 import { type Message, useMessage } from '@/features/messages';
 import { getDirectionStyle } from '@/shared/lib/text-direction';
+import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { useAccount, useIsOnline } from '@/shared/session';
 import { createThemedStyles, radii } from '@/shared/theme';
 import { Icon, IconButton, PressableScale, Skeleton, Text } from '@/shared/ui';
@@ -84,15 +85,14 @@ export function ReplyBar({ onCancel, ...props }: QuoteProps & { onCancel: () => 
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const quote = useQuote(props);
+  const title = quote.isOwn
+    ? t('quote.replyingToYourself')
+    : t('quote.replyingTo', { name: quote.name });
+  useAnnouncement(title);
   return (
-    <View role="status" aria-live="polite" style={styles.replyBar}>
+    <View role="status" style={styles.replyBar}>
       <Icon icon={Reply} size={18} />
-      <QuoteText
-        title={
-          quote.isOwn ? t('quote.replyingToYourself') : t('quote.replyingTo', { name: quote.name })
-        }
-        quote={quote}
-      />
+      <QuoteText title={title} quote={quote} />
       <IconButton
         icon={X}
         label={t('quote.cancel')}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type PendingMessage, useOutbox } from '@/features/outbox';
 import { ApiError } from '@/shared/api';
+import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { useErrorMessage } from '@/shared/lib/use-error-message';
 import { spacing } from '@/shared/theme';
 import { PillButton, Text } from '@/shared/ui';
@@ -12,6 +13,7 @@ export function Refusal({ pending, onDelete }: { pending: PendingMessage; onDele
   const { t } = useTranslation(['messages', 'common']);
   const getErrorMessage = useErrorMessage();
   const outbox = useOutbox();
+  useAnnouncement(t('delivery.failed'));
   return (
     <View style={styles.refusal}>
       <View role="alert" style={styles.texts}>
@@ -44,5 +46,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.screen,
   },
   texts: { alignItems: 'flex-end' },
-  buttons: { flexDirection: 'row', gap: spacing.row },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.row },
 });

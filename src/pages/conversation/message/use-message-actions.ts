@@ -17,7 +17,7 @@ import {
   type MessageReader,
   QUICK_REACTIONS,
   useDeleteMessage,
-  useReactToMessage,
+  useReactions,
 } from '@/features/messages';
 import { type PendingMessage, useOutbox } from '@/features/outbox';
 import { useUser } from '@/features/profile';
@@ -37,7 +37,7 @@ export function useMessageActions({ message, pending, reader }: ActionTarget) {
   const sender = useUser(message.senderId);
   const outbox = useOutbox();
   const { mutateAsync: deleteMessage } = useDeleteMessage();
-  const { mutateAsync: reactToMessage } = useReactToMessage();
+  const { reactions, ownReaction, toggleReaction: sendReaction } = useReactions(message);
   const confirm = useConfirm();
   const showToast = useToast();
   const showError = useErrorToast();
@@ -47,11 +47,10 @@ export function useMessageActions({ message, pending, reader }: ActionTarget) {
   const canRespond = canSend && !pending;
   const canChangeTranscript =
     isOwn && message.audioUrl !== null && message.transcriptStatus !== 'pending';
-  const ownReaction = message.reactions[accountId];
 
   function toggleReaction(emoji: string) {
     playHaptic('selection');
-    reactToMessage({ message, emoji: emoji === ownReaction ? null : emoji }).catch(showError);
+    sendReaction(emoji).catch(showError);
   }
 
   function copyText() {
@@ -126,5 +125,13 @@ export function useMessageActions({ message, pending, reader }: ActionTarget) {
       allActions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
   };
 
-  return { actions, accessibilityProps, canRespond, ownReaction, toggleReaction, confirmDeletion };
+  return {
+    actions,
+    accessibilityProps,
+    canRespond,
+    reactions,
+    ownReaction,
+    toggleReaction,
+    confirmDeletion,
+  };
 }

@@ -97,7 +97,7 @@ function OrbLayer({ emotion, size, halo, eyeOpenness, isCurrent, startsVisible }
   const blinkStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: eyeOpenness.get() }] }));
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+    <Animated.View testID={`orb-${emotion}`} style={[StyleSheet.absoluteFill, fadeStyle]}>
       {halo && <OrbHalo color={emotionColors[emotion]} size={size} />}
       <View style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox={ORB_VIEW_BOX}>

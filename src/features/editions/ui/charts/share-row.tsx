@@ -53,7 +53,7 @@ export function ShareRow({ emotion, share, percent, largestShare, order }: Share
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 39 },
   compactRow: { minHeight: 29 },
-  label: { minWidth: 74 },
+  label: { flexShrink: 1, minWidth: 74 },
   track: { flex: 1 },
   bar: { minWidth: 10, height: 10, borderRadius: radii.pill },
   percent: { alignItems: 'flex-end', minWidth: 44 },
