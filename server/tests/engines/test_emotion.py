@@ -65,13 +65,25 @@ def test_bad_news_is_sadness_or_neutral(text):
         "I think the blue one is cheaper",
         "https://example.com/i-love-this-so-much",
         "ask @angry_bob",
-        pytest.param(
-            "ok thanks!",
-            marks=pytest.mark.xfail(strict=True, reason="Classified as joy with a score of 0.5"),
-        ),
     ],
 )
 def test_a_factual_message_is_neutral(text):
+    assert classify(text) is Emotion.NEUTRAL
+
+
+@pytest.mark.parametrize("text", ["ok thanks!", "Thank you.", "thanks for the lift"])
+def test_a_plain_acknowledgement_is_neutral(text):
+    assert classify(text) is Emotion.NEUTRAL
+
+
+def test_warm_thanks_are_joy():
+    assert classify("thank you so much, I absolutely love it!") is Emotion.JOY
+
+
+@pytest.mark.parametrize(
+    "text", ["is he angry?", "is your sister upset with me?", "was Tom happy?"]
+)
+def test_a_question_about_an_emotion_is_neutral(text):
     assert classify(text) is Emotion.NEUTRAL
 
 

@@ -17,7 +17,7 @@ _PIVOT_LANGUAGE = "pt"
 
 
 def generate_template_examples() -> list[Example]:
-    """Fill in minimal pairs for negation, sarcasm, pleasant place names and emoji."""
+    """Fill in minimal pairs for negation, sarcasm, questions, thanks, place names and emoji."""
     document = json.loads((DATA_DIRECTORY / "templates.json").read_text(encoding="utf-8"))
     generator = random.Random(0)
 

@@ -10,9 +10,9 @@ from training.emotion.network_training import EncodedExample, Pool
 from training.emotion.vocabulary import Vocabulary
 
 _BATCH_SHARES = {
-    Source.CHAT: 14,
+    Source.CHAT: 16,
     Source.ROUND_TRIP: 8,
-    Source.TEMPLATE: 6,
+    Source.TEMPLATE: 8,
     Source.GOEMOTIONS: 64,
     Source.XED: 8,
 }

@@ -20,7 +20,7 @@ from training.emotion.ensemble import Calibration
 from training.emotion.metrics import NEUTRAL_INDEX, compute_macro_f1, compute_neutral_recall
 
 _HEAD_SIZES = [head.stop - head.start for head in (CHAT_HEAD, COMMENT_HEAD, STYLE_HEAD)]
-_SOURCE_WEIGHTS = {Source.CHAT: 1.0, Source.ROUND_TRIP: 0.5, Source.GOEMOTIONS: 1.5}
+_SOURCE_WEIGHTS = {Source.CHAT: 1.0, Source.ROUND_TRIP: 0.5, Source.GOEMOTIONS: 2.0}
 # A wrong emotion is worse than none, so F1 is traded for this share of neutral text left neutral.
 _MIN_NEUTRAL_RECALL = {Source.CHAT: 0.92, Source.ROUND_TRIP: 0.9, Source.GOEMOTIONS: 0.855}
 _NEUTRAL_SHORTFALL_PENALTY = 3.0

@@ -1,6 +1,7 @@
 """The labelled examples that the classifier learns from."""
 
 import csv
+import re
 import zlib
 from dataclasses import dataclass
 from enum import Enum, auto
@@ -16,6 +17,12 @@ _FOLD_COUNT = 6
 
 # GoEmotions has no calm or energy. Of the labels mapped to them, only these mean the same.
 _FAITHFUL_LABELS = {"relief", "excitement"}
+# GoEmotions labels every "thanks" as gratitude, which maps to joy. In chat a bare one is neutral.
+_PLAIN_THANKS = re.compile(
+    r"(?:(?:ok|okay|oh|ah|cool|yes|yeah|sure|alright|got it|will do|i see)\W+)*"
+    r"(?:thanks|thank you|thx|cheers)[.! ]*",
+    re.IGNORECASE,
+)
 
 
 class Source(Enum):
@@ -70,6 +77,8 @@ def load_goemotions(path: Path) -> list[Example]:
         tags = tuple(row["labels"].split(","))
         emotion = Emotion(row["app_label"]) if row["app_label"] else None
         if emotion in (Emotion.CALM, Emotion.ENERGY) and not _FAITHFUL_LABELS.intersection(tags):
+            emotion = None
+        if _PLAIN_THANKS.fullmatch(row["text"]):
             emotion = None
         examples.append(Example(Source.GOEMOTIONS, row["text"], row["text"], emotion, tags))
     return examples
