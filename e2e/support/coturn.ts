@@ -40,6 +40,7 @@ async function startCoturn(directory: string) {
 /** For tests whose server issues credentials for a real coturn. They get a worker of their own. */
 export const test = base.extend<object, { coturn: void }>({
   coturn: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide, { project, workerIndex }) => {
       const directory = path.join(project.outputDir, `coturn-${workerIndex}`);
       mkdirSync(directory, { recursive: true });
