@@ -85,7 +85,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8 },
+  // A tab with a long label, such as "Einstellungen", takes width from the others.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingTop: 8 },
   pill: {
     alignItems: 'center',
     justifyContent: 'center',
