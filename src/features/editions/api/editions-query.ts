@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { primeUsers } from '@/features/profile';
+import { restartQueries } from '@/shared/lib/restart-queries';
 import type { Account } from '@/shared/session';
 import { persistedQueryOptions } from '@/shared/storage';
 
@@ -38,9 +39,7 @@ export function listEditions(data: EditionPages | undefined): Edition[] {
 }
 
 export function refreshEditions(queryClient: QueryClient): void {
-  // A first request that is in flight may predate the change, and invalidation would keep it.
-  void queryClient.cancelQueries({ queryKey: EDITIONS_KEY });
-  void queryClient.invalidateQueries({ queryKey: EDITIONS_KEY });
+  void restartQueries(queryClient, EDITIONS_KEY);
 }
 
 /** Applies the idempotent `update` to the cached Editions, and to those of a request in flight. */

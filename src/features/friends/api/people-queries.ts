@@ -1,6 +1,7 @@
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import { catchNotFound, type ApiClient, type Schemas } from '@/shared/api';
+import { restartQueries } from '@/shared/lib/restart-queries';
 import { persistedQueryOptions } from '@/shared/storage';
 
 export type Person = Schemas['PersonResponse'];
@@ -56,9 +57,7 @@ export function findCachedPerson(queryClient: QueryClient, handle: string): Pers
 }
 
 export function refreshPeople(queryClient: QueryClient): void {
-  // A first request that is in flight may predate the change, and invalidation would keep it.
-  void queryClient.cancelQueries({ queryKey: PEOPLE_KEY });
-  void queryClient.invalidateQueries({ queryKey: PEOPLE_KEY });
+  void restartQueries(queryClient, PEOPLE_KEY);
 }
 
 /** Shows a changed relation wherever `changed` is cached, then refetches for order and additions. */

@@ -2,6 +2,7 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiClient, Schemas } from '@/shared/api';
+import { restartQueries } from '@/shared/lib/restart-queries';
 import { useAccount, useApi, useSocketEvent } from '@/shared/session';
 import { persistedQueryOptions } from '@/shared/storage';
 import { useErrorToast, useToast } from '@/shared/ui';
@@ -34,7 +35,7 @@ export function useBlockedIds(): ReadonlySet<string> {
 
 function useRefreshBlocks() {
   const { queryClient } = useAccount();
-  return () => queryClient.invalidateQueries({ queryKey: BLOCKS_KEY });
+  return () => restartQueries(queryClient, BLOCKS_KEY);
 }
 
 /** Keeps the blocks loaded, and equal to those made on the account's other devices. */

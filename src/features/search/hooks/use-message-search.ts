@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { primeUsers } from '@/features/profile';
+import { restartQueries } from '@/shared/lib/restart-queries';
 import { useAccount, useSocketEvent } from '@/shared/session';
 
 export const MAX_QUERY_LENGTH = 100;
@@ -9,7 +10,7 @@ export const MAX_QUERY_LENGTH = 100;
 export function useMessageSearch(text: string) {
   const { api, queryClient } = useAccount();
 
-  const refreshResults = () => queryClient.invalidateQueries({ queryKey: ['message-search'] });
+  const refreshResults = () => restartQueries(queryClient, ['message-search']);
   useSocketEvent('message:deleted', refreshResults);
   useSocketEvent('membership:changed', refreshResults);
 
