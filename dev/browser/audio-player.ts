@@ -17,7 +17,7 @@ export function createBrowserAudioPlayer(): AudioPlayerService {
         audio.pause();
       }
 
-      function end(reason: SoundEndReason): void {
+      function endPlayback(reason: SoundEndReason): void {
         if (!isActive) return;
         stop();
         onEnd(reason);
@@ -25,9 +25,9 @@ export function createBrowserAudioPlayer(): AudioPlayerService {
 
       audio.currentTime = positionMs / 1000;
       audio.playbackRate = rate;
-      audio.onended = () => end('finished');
-      audio.onerror = () => end('failed');
-      audio.play().catch(() => end('failed'));
+      audio.onended = () => endPlayback('finished');
+      audio.onerror = () => endPlayback('failed');
+      audio.play().catch(() => endPlayback('failed'));
 
       return {
         stop,

@@ -106,18 +106,18 @@ describe('bubbles', () => {
   });
 
   test('playback continues with the next voice message that has audio', async () => {
-    const synthesized = (transcript) => ({
+    const buildSynthesized = (transcript) => ({
       ...VOICE,
       audioUrl: null,
       synthesized: true,
       transcript,
     });
-    const deleted = { ...synthesized(null), deletedAt: '2027-01-05T09:00:00Z' };
+    const deleted = { ...buildSynthesized(null), deletedAt: '2027-01-05T09:00:00Z' };
     const { speech } = await renderConversation([
-      synthesized('First'),
+      buildSynthesized('First'),
       {},
       deleted,
-      synthesized('Second'),
+      buildSynthesized('Second'),
     ]);
     fireEvent.press(screen.getAllByRole('button', { name: 'Play voice message' }).at(-1));
     await flushUpdates();

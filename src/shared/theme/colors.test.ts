@@ -12,11 +12,11 @@ const BACKGROUNDS = [
 ];
 const TEXT_COLORS = ['text', 'secondaryText', 'danger', 'success'];
 
-function combine(firstValues, secondValues) {
+function getCartesianProduct(firstValues, secondValues) {
   return firstValues.flatMap((first) => secondValues.map((second) => [first, second]));
 }
 
-function composite(translucentColor, background) {
+function compositeColor(translucentColor, background) {
   const color = tinycolor(translucentColor);
   return tinycolor.mix(background, color.toHexString(), color.getAlpha() * 100);
 }
@@ -28,14 +28,14 @@ function expectLegible(textColor, background) {
 describe.each(Object.values(themes))('text contrast in the $scheme theme', (theme) => {
   const { colors } = theme;
 
-  test.each(combine(TEXT_COLORS, BACKGROUNDS))('%s on %s', (text, background) => {
+  test.each(getCartesianProduct(TEXT_COLORS, BACKGROUNDS))('%s on %s', (text, background) => {
     expectLegible(colors[text], colors[background]);
   });
 
-  test.each(combine(['text', 'secondaryText'], BACKGROUNDS))(
+  test.each(getCartesianProduct(['text', 'secondaryText'], BACKGROUNDS))(
     '%s on a fill over %s',
     (text, background) => {
-      expectLegible(colors[text], composite(colors.fill, colors[background]));
+      expectLegible(colors[text], compositeColor(colors.fill, colors[background]));
     },
   );
 

@@ -87,7 +87,7 @@ describe('text', () => {
     await renderComposer({ parent });
     typeText('  see you at noon \n');
 
-    await press('Send');
+    await pressControl('Send');
 
     expect(sendText.mock.calls).toEqual([
       [{ conversationId: CONVERSATION_ID, text: 'see you at noon', parent, synthesized: false }],
@@ -97,10 +97,10 @@ describe('text', () => {
 
   test('is synthesized while Speak is on', async () => {
     await renderComposer();
-    await press('Speak', 'switch');
+    await pressControl('Speak', 'switch');
     typeText('running late');
 
-    await press('Send');
+    await pressControl('Send');
 
     expect(sendText.mock.lastCall[0].synthesized).toBe(true);
   });
@@ -189,7 +189,7 @@ describe('holding the microphone button', () => {
     await dragBy(-10, -80);
     await speak(3);
 
-    await press('Send');
+    await pressControl('Send');
 
     expect(sendVoice.mock.calls).toMatchObject([[{ durationMs: 3000 }]]);
   });
@@ -210,7 +210,7 @@ describe('holding the microphone button', () => {
     microphone.permission = 'denied';
     await holdButton();
 
-    await press('Settings');
+    await pressControl('Settings');
 
     expect(openSettings).toHaveBeenCalled();
   });
@@ -224,14 +224,14 @@ test('backgrounding at 12 s leaves a draft that can be sent after a restart', as
   await restart();
   expect(screen.getByText('0:12')).toBeOnTheScreen();
 
-  await press('Send');
+  await pressControl('Send');
 
   await waitFor(() => expect(sendVoice.mock.calls).toMatchObject([[{ durationMs: 12_000 }]]));
 });
 
 describe('the recording language', () => {
   async function chooseSpanish() {
-    await press('Recording language: English');
+    await pressControl('Recording language: English');
     fireEvent.press(await screen.findByRole('radio', { name: /Español/ }));
   }
 
@@ -262,14 +262,14 @@ describe('with accessibility actions alone', () => {
     const composer = await renderComposer();
     await activateButton();
     await composer.speak(2);
-    await press('Stop recording');
+    await pressControl('Stop recording');
     return composer;
   }
 
   test('a recording can be previewed', async () => {
     const { audioPlayer } = await recordDraft();
 
-    await press('Play voice message');
+    await pressControl('Play voice message');
 
     await waitFor(() => expect(audioPlayer.current?.uri).toMatch(/-none\.wav$/));
   });
@@ -277,8 +277,8 @@ describe('with accessibility actions alone', () => {
   test('a recording can be deleted', async () => {
     await recordDraft();
 
-    await press('Delete recording');
-    await press('Delete');
+    await pressControl('Delete recording');
+    await pressControl('Delete');
 
     expect(screen.queryByLabelText('Unsent recording')).toBeNull();
   });
@@ -286,7 +286,7 @@ describe('with accessibility actions alone', () => {
   test('a recording can be sent', async () => {
     await recordDraft();
 
-    await press('Send');
+    await pressControl('Send');
 
     expect(sendVoice.mock.calls).toMatchObject([[{ durationMs: 2000 }]]);
   });
@@ -294,7 +294,7 @@ describe('with accessibility actions alone', () => {
 
 test('the filter picker plays the filter that is tapped', async () => {
   const { audioPlayer } = await renderComposer();
-  await press('Voice filter: None');
+  await pressControl('Voice filter: None');
 
   fireEvent.press(await screen.findByRole('radio', { name: 'Echo' }));
 

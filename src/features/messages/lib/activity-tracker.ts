@@ -39,8 +39,8 @@ export class ActivityTracker {
     clearTimeout(this.expiryTimers.get(key));
     this.expiryTimers.delete(key);
     if (kind !== 'idle') {
-      const expire = () => this.setActivity(conversationId, userId, 'idle');
-      this.expiryTimers.set(key, setTimeout(expire, 2 * ACTIVITY_INTERVAL_MS));
+      const expireActivity = () => this.setActivity(conversationId, userId, 'idle');
+      this.expiryTimers.set(key, setTimeout(expireActivity, 2 * ACTIVITY_INTERVAL_MS));
     }
 
     const activities = this.activities.getState();

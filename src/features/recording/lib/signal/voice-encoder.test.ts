@@ -5,7 +5,7 @@ import { decodePcm, WAV_HEADER_LENGTH } from './pcm';
 import { createVoiceEncoder } from './voice-encoder';
 import { VOICE_FILTERS } from './voice-filters';
 
-function encode(filter, ...buffers) {
+function encodeBuffers(filter, ...buffers) {
   const encoder = createVoiceEncoder(filter);
   buffers.forEach((buffer) => encoder.write(buffer));
   const voice = encoder.finish();
@@ -13,7 +13,7 @@ function encode(filter, ...buffers) {
 }
 
 test('writes a 16 kHz mono 16-bit WAV header', () => {
-  const header = Buffer.from(encode('none', createTone(200)).wav);
+  const header = Buffer.from(encodeBuffers('none', createTone(200)).wav);
 
   expect({
     tags: [0, 8, 12, 36].map((offset) => header.toString('ascii', offset, offset + 4)),
@@ -31,25 +31,25 @@ test('writes a 16 kHz mono 16-bit WAV header', () => {
 });
 
 test.each(VOICE_FILTERS)('%s does not clip a full-scale input', (filter) => {
-  const { samples } = encode(filter, createTone(400, { amplitude: 1, seconds: 2 }));
+  const { samples } = encodeBuffers(filter, createTone(400, { amplitude: 1, seconds: 2 }));
 
   expect(measurePeak(samples)).toBeLessThan(0.9);
 });
 
 test('raises a quiet recording to -1 dBFS', () => {
-  const { samples } = encode('none', createTone(200, { amplitude: 0.04 }));
+  const { samples } = encodeBuffers('none', createTone(200, { amplitude: 0.04 }));
 
   expect(measurePeak(samples)).toBeCloseTo(0.89);
 });
 
 test('raises near silence by at most 30 dB', () => {
-  const { samples } = encode('none', createTone(200, { amplitude: 0.001 }));
+  const { samples } = encodeBuffers('none', createTone(200, { amplitude: 0.001 }));
 
   expect(measurePeak(samples)).toBeCloseTo(0.032, 3);
 });
 
 test('starts and ends at zero', () => {
-  const { samples } = encode('none', new Float32Array(16_000).fill(0.5));
+  const { samples } = encodeBuffers('none', new Float32Array(16_000).fill(0.5));
 
   expect([samples.at(0), samples.at(-1)]).toEqual([0, 0]);
 });
@@ -58,7 +58,7 @@ test('the waveform follows the level of the recording', () => {
   const quietHalf = createTone(200, { amplitude: 0.1, seconds: 1.28 });
   const loudHalf = createTone(200, { amplitude: 0.4, seconds: 1.28 });
 
-  const { waveform } = encode('none', quietHalf, loudHalf);
+  const { waveform } = encodeBuffers('none', quietHalf, loudHalf);
 
   expect(waveform).toEqual([...Array(32).fill(25), ...Array(32).fill(100)]);
 });

@@ -36,7 +36,7 @@ export function createVoiceEncoder(filter: VoiceFilter): VoiceEncoder {
   const amplitudes: number[] = [];
   let peak = 0;
 
-  function collect(buffer: Float32Array): void {
+  function collectOutput(buffer: Float32Array): void {
     buffers.push(buffer);
     peak = Math.max(peak, measurePeak(buffer));
     for (let start = 0; start < buffer.length; start += AMPLITUDE_WINDOW_LENGTH) {
@@ -46,9 +46,9 @@ export function createVoiceEncoder(filter: VoiceFilter): VoiceEncoder {
 
   return {
     filter,
-    write: (samples) => collect(processor.process(samples)),
+    write: (samples) => collectOutput(processor.process(samples)),
     finish() {
-      collect(processor.flush());
+      collectOutput(processor.flush());
       const samples = concatenateSamples(buffers);
       fadeEdges(samples);
       return {
