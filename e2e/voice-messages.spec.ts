@@ -73,8 +73,7 @@ test('speech from the microphone reaches a Portuguese reader translated, and pla
 
   const bubble = peerPage.getByTestId('message-bubble');
   await expect(bubble.getByText(/estação/i)).toBeVisible({ timeout: 30_000 });
-  // The reader's interface may be in Portuguese, so the controls are found by role alone.
-  await bubble.getByRole('button').first().click();
+  await bubble.getByRole('button', { name: 'Reproduzir mensagem de voz' }).click();
   await expect(bubble.getByRole('slider')).toHaveAttribute('aria-valuenow', /^[1-5]$/);
 });
 

@@ -1,8 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
+const RECORD_BUTTON_NAME = 'Record voice message';
+
 /** Presses the microphone button without releasing it, and returns where the pointer is. */
-export async function pressRecordButton(page: Page): Promise<{ x: number; y: number }> {
-  const button = page.getByRole('button', { name: 'Record voice message' });
+export async function pressRecordButton(
+  page: Page,
+  name = RECORD_BUTTON_NAME,
+): Promise<{ x: number; y: number }> {
+  const button = page.getByRole('button', { name });
   await button.hover();
   const box = await button.boundingBox();
   if (!box) throw new Error('The record button has no bounding box.');
@@ -24,8 +29,8 @@ export async function holdToRecord(page: Page, seconds: number): Promise<void> {
 }
 
 /** Starts a hands-free recording by sliding up from the microphone button. */
-export async function lockRecording(page: Page): Promise<void> {
-  const { x, y } = await pressRecordButton(page);
+export async function lockRecording(page: Page, buttonName = RECORD_BUTTON_NAME): Promise<void> {
+  const { x, y } = await pressRecordButton(page, buttonName);
   await expect(page.getByRole('timer')).toBeVisible();
   await page.mouse.move(x, y - 100, { steps: 5 });
   await page.mouse.up();
