@@ -90,6 +90,6 @@ test('playback and the mini player', async ({ openApp }) => {
   await capture(page, 'playback-mini-player');
 
   await getChat(page, 'Lucía Ortega').click();
-  await expect(page.getByText('Say hello')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Say hello' })).toBeVisible();
   await capture(page, 'playback-other-conversation');
 });

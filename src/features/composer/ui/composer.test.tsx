@@ -61,7 +61,7 @@ async function renderComposer({ services: storedServices = undefined, ...initial
   };
 }
 
-const press = (name, role = 'button') =>
+const pressControl = (name, role = 'button') =>
   act(async () => void fireEvent.press(screen.getByRole(role, { name })));
 const typeText = (text) => fireEvent.changeText(screen.getByLabelText('Message'), text);
 
