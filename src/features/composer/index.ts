@@ -1,1 +1,2 @@
+export { useReplyParent } from './hooks/use-reply-parent';
 export { Composer } from './ui/composer';

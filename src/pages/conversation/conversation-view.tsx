@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { CallChip, JoinCallBanner } from '@/features/calls';
-import { Composer } from '@/features/composer';
+import { Composer, useReplyParent } from '@/features/composer';
 import { type Conversation, useConversationIdentity } from '@/features/conversations';
-import { type Message, useNextTrack } from '@/features/messages';
+import { useNextTrack } from '@/features/messages';
 import { useBlockedIds } from '@/features/moderation';
 import { type SummaryRange, SummarySheet } from '@/features/summaries';
 import type { StackParamList } from '@/shared/navigation';
@@ -28,7 +28,7 @@ export function ConversationView({ conversation, params }: ConversationViewProps
   const messageWindow = useMessageWindow(conversation, params);
   const getNextTrack = useNextTrack(conversation.id);
   useMessageAnnouncement(conversation);
-  const [replyParent, setReplyParent] = useState<Message | null>(null);
+  const [replyParent, setReplyParent] = useReplyParent(conversation.id);
   const [overlay, setOverlay] = useState<MessageOverlay | null>(null);
   const [summary, setSummary] = useState<{ range?: SummaryRange } | null>(null);
   const closeOverlay = useCallback(() => setOverlay(null), []);
@@ -45,7 +45,7 @@ export function ConversationView({ conversation, params }: ConversationViewProps
       openOverlay: setOverlay,
       getNextTrack,
     }),
-    [isGroup, canSend, showMessage, getNextTrack],
+    [isGroup, canSend, setReplyParent, showMessage, getNextTrack],
   );
 
   function handleSent() {
