@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { typography } from '@/shared/theme';
-import { Button, ErrorText, Sheet, TextField, useConfirm } from '@/shared/ui';
+import { Button, ErrorText, Sheet, TextField, useConfirmDiscard } from '@/shared/ui';
 
 import { useCorrectTranscript } from '../hooks/use-message-mutations';
 import type { Message } from '../lib/message';
 
 export function CorrectionSheet({ message, onClose }: { message: Message; onClose: () => void }) {
   const { t } = useTranslation(['messages', 'common']);
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const correction = useCorrectTranscript();
   const [isVisible, setIsVisible] = useState(true);
   const {
@@ -27,14 +27,7 @@ export function CorrectionSheet({ message, onClose }: { message: Message; onClos
   async function closeSheet() {
     if (!isDirty) return onClose();
     setIsVisible(false);
-    const isDiscarded = await confirm({
-      title: t('common:discard.title'),
-      message: t('common:discard.message'),
-      confirmLabel: t('common:discard.confirm'),
-      cancelLabel: t('common:discard.cancel'),
-      destructive: true,
-    });
-    if (isDiscarded) onClose();
+    if (await confirmDiscard()) onClose();
     else setIsVisible(true);
   }
 
