@@ -98,3 +98,24 @@ test('a message stops when its sender deletes it', async () => {
 
   expect(audioPlayer.current).toBeNull();
 });
+
+test('a message stops when the listener is removed from its conversation', async () => {
+  const { audioPlayer, socket } = await renderPlayers(['a']);
+  const { conversationId } = location;
+
+  act(() => socket.receive('membership:changed', { conversationId, isMember: false }));
+
+  expect(audioPlayer.current).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Show the message from Lucía' })).toBeNull();
+});
+
+test.each([
+  { conversationId: location.conversationId, isMember: true },
+  { conversationId: 'conversation-2', isMember: false },
+])('a message keeps playing after the membership event %j', async (event) => {
+  const { audioPlayer, socket } = await renderPlayers(['a']);
+
+  act(() => socket.receive('membership:changed', event));
+
+  expect(audioPlayer.current).not.toBeNull();
+});
