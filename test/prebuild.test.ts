@@ -15,7 +15,7 @@ let infoPlist;
 beforeAll(() => {
   projectDirectory = mkdtempSync(path.join(tmpdir(), 'murmo-prebuild-'));
   const resolve = (name) => [path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name)];
-  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins', 'src/i18n']) {
     cpSync(...resolve(name), { recursive: true });
   }
   symlinkSync(...resolve('node_modules'));
@@ -66,6 +66,10 @@ test('Android runs calls in a foreground service that may use the microphone', (
 
 test("other apps cannot start CallKeep's background service", () => {
   expect(manifest).toMatch(/RNCallKeepBackgroundMessagingService" android:exported="false"/);
+});
+
+test('the layout is not mirrored on a phone with a right-to-left language', () => {
+  expect(infoPlist).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
 });
 
 test.each(['audio', 'voip'])('iOS has the background mode %s', (mode) => {

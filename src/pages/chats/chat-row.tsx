@@ -59,7 +59,12 @@ export const ChatRow = memo(function ChatRow({ onSwipeStart, ...item }: ChatRowP
             </Text>
             <EmotionDot emotion={conversation.emotion} />
             {conversation.muted && <Icon icon={BellOff} size={14} color="secondaryText" />}
-            <Text variant="caption" color="secondaryText" style={styles.time}>
+            <Text
+              variant="caption"
+              color="secondaryText"
+              maxFontSizeMultiplier={1.3}
+              style={styles.time}
+            >
               {time}
             </Text>
           </View>

@@ -8,7 +8,7 @@ import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 
 /** With less width than this left for the icon and message, the action wraps to a second line. */
-const MIN_EXPLANATION_WIDTH = 150;
+const MIN_EXPLANATION_WIDTH = 180;
 
 type NoticeProps = {
   icon: IconComponent;

@@ -15,6 +15,7 @@ const TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.4,
   headline: 1.6,
+  heading: 1.6,
 };
 
 export type TextProps = NativeTextProps & {

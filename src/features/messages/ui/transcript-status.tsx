@@ -65,6 +65,6 @@ export function TranscriptStatus({ message, accessibilityProps }: TranscriptStat
 
 const styles = StyleSheet.create({
   skeleton: { flex: 1, gap: 9, paddingVertical: 5 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, width: '100%' },
-  explanation: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, width: '100%' },
+  explanation: { flexGrow: 1, flexBasis: 120 },
 });

@@ -34,10 +34,14 @@ export function ProfileCard({ profile }: { profile: Profile }) {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: 10,
     minHeight: PROFILE_CARD_HEIGHT,
     paddingVertical: 14,
   },
-  names: { flex: 1 },
+  // With less width than this left for the names, Edit wraps to a second line.
+  names: { flexGrow: 1, flexBasis: 100 },
 });
