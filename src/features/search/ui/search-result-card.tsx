@@ -57,7 +57,7 @@ export const SearchResultCard = memo(function SearchResultCard({
               {groupName}
             </Text>
             <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.date}>
-              {groupName ? ' · ' : ''}
+              {groupName ? '\u00A0· ' : ''}
               {formatListDate(message.createdAt)}
             </Text>
           </View>
