@@ -1,9 +1,11 @@
 import { createGroup, expect, makeFriends, test } from './support';
 import { expectAudio, expectVideo, getMediaStats, observeConnections } from './support/call-media';
 import { answerCall, CALL_DURATION, getControl, startCall } from './support/calls';
+import { setPreferences } from './support/chats';
+import { getButton } from './support/controls';
 import { openConversation } from './support/messages';
 import { setAirplaneMode } from './support/offline';
-import { createUsers, getButton, setPreferences } from './support/people';
+import { createUsers } from './support/people';
 
 const OBSERVED = { beforeLoad: observeConnections };
 

@@ -1,9 +1,11 @@
 import { createGroup, expect, makeFriends, test } from './support';
 import { observeConnections } from './support/call-media';
 import { answerCall, callWithoutApp, startCall } from './support/calls';
+import { getChat, setPreferences } from './support/chats';
+import { getButton } from './support/controls';
 import { openConversation } from './support/messages';
 import { setAirplaneMode } from './support/offline';
-import { createUsers, getButton, getChat, setPreferences } from './support/people';
+import { createUsers } from './support/people';
 import { lockRecording, waitForRecordedSeconds } from './support/recording';
 
 const OBSERVED = { beforeLoad: observeConnections };

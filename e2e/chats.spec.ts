@@ -1,15 +1,7 @@
 import { callApi, createUser, expect, makeFriends, sendText, test } from './support';
-import {
-  confirmDialog,
-  createUsers,
-  getButton,
-  getChat,
-  getPinnedChat,
-  getTab,
-  openChatMenu,
-  setPreferences,
-  swipeChat,
-} from './support/people';
+import { getChat, getPinnedChat, openChatMenu, setPreferences, swipeChat } from './support/chats';
+import { confirmDialog, getButton, getTab } from './support/controls';
+import { createUsers } from './support/people';
 
 async function createChat() {
   const [mira, samir] = await createUsers('Mira Kova', 'Samir Aziz');

@@ -1,4 +1,5 @@
 import { callApi, createUser, expect, makeFriends, sendText, sendVoice, test } from './support';
+import { confirmDialog, getButton } from './support/controls';
 import {
   chooseMessageAction,
   getBubble,
@@ -8,7 +9,6 @@ import {
   swipeMessage,
   typeMessage,
 } from './support/messages';
-import { confirmDialog, getButton } from './support/people';
 
 const TRANSCRIPT_TIMEOUT = { timeout: 30_000 };
 

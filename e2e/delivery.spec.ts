@@ -8,15 +8,11 @@ import {
   sendVoice,
   test,
 } from './support';
+import { getChat } from './support/chats';
+import { getButton } from './support/controls';
 import { openConversation, typeMessage } from './support/messages';
 import { restartOffline, setAirplaneMode } from './support/offline';
-import {
-  createUsers,
-  getButton,
-  getChat,
-  getPersonRow,
-  openFriendRequests,
-} from './support/people';
+import { createUsers, getPersonRow, openFriendRequests } from './support/people';
 import { holdToRecord } from './support/recording';
 
 const getBubbles = (page) => page.getByTestId('message-bubble');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { callApi, createUser, expect, makeFriends, sendText, sendVoice } from './support';
 import { setServerTime, test } from './support/clock';
+import { getButton, getTab, openTab } from './support/controls';
 import {
   expectSlide,
   getEditionCards,
@@ -15,7 +16,6 @@ import {
 } from './support/editions';
 import { getMessageText } from './support/messages';
 import { restartOffline, setAirplaneMode } from './support/offline';
-import { getButton, getTab, openTab } from './support/people';
 
 const PLAN = 'Dinner on Saturday is at eight by the river.';
 

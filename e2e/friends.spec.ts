@@ -1,14 +1,11 @@
 import { createUser, expect, makeFriends, sendFriendRequest, test } from './support';
+import { getChat } from './support/chats';
+import { confirmDialog, getButton, getTab, openTab } from './support/controls';
 import {
-  confirmDialog,
   createUsers,
-  getButton,
-  getChat,
   getPersonRow,
-  getTab,
   openFriendRequests,
   openProfile,
-  openTab,
   searchPeople,
 } from './support/people';
 

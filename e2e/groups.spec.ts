@@ -1,12 +1,7 @@
 import { callApi, createGroup, expect, makeFriends, test } from './support';
-import {
-  confirmDialog,
-  createUsers,
-  getButton,
-  getChat,
-  getPersonRow,
-  openGroupSettings,
-} from './support/people';
+import { getChat, openGroupSettings } from './support/chats';
+import { confirmDialog, getButton } from './support/controls';
+import { createUsers, getPersonRow } from './support/people';
 
 async function createLisbonTrip() {
   const users = await createUsers('Mira Kova', 'Lucía Ortega', 'Kenji Sato', 'Tomás Silva');

@@ -1,4 +1,6 @@
 import { callApi, expect, makeFriends, sendText, sendVoice, test } from './support';
+import { getChat } from './support/chats';
+import { getButton } from './support/controls';
 import {
   getMessageText,
   openConversation,
@@ -6,7 +8,7 @@ import {
   sendNotes,
   typeMessage,
 } from './support/messages';
-import { createUsers, getButton, getChat } from './support/people';
+import { createUsers } from './support/people';
 
 async function createChat() {
   const [mira, tomas] = await createUsers('Mira Kova', 'Tomás Silva');

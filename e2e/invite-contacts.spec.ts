@@ -1,5 +1,6 @@
 import { createUser, expect, test } from './support';
-import { createUsers, getButton, openTab, refuseContacts, searchPeople } from './support/people';
+import { getButton, openTab } from './support/controls';
+import { createUsers, refuseContacts, searchPeople } from './support/people';
 
 async function requestContacts(page) {
   await openTab(page, 'People');

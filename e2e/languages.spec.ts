@@ -1,6 +1,6 @@
 import { createUser, expect, test } from './support';
+import { getButton, getTab } from './support/controls';
 import { openSettings } from './support/onboarding';
-import { getButton, getTab } from './support/people';
 
 test('the interface changes as soon as another language is chosen', async ({ openApp }) => {
   const page = await openApp(await createUser('Mira Kova'));

@@ -8,6 +8,8 @@ import {
   sendVoice,
   test,
 } from './support';
+import { getChat, setPreferences } from './support/chats';
+import { getButton } from './support/controls';
 import { getMessageText, openConversation } from './support/messages';
 import {
   allowPush,
@@ -16,7 +18,7 @@ import {
   openConnectedApp,
   waitForPush,
 } from './support/notifications';
-import { getButton, getChat, getPersonRow, setPreferences } from './support/people';
+import { getPersonRow } from './support/people';
 
 async function createFriends() {
   const mira = await createUser('Mira Kova');

@@ -1,7 +1,8 @@
 import { createUser, expect, makeFriends, sendVoice, test } from './support';
+import { getButton } from './support/controls';
 import { dragPointer } from './support/gestures';
 import { openConversation } from './support/messages';
-import { createUsers, getButton } from './support/people';
+import { createUsers } from './support/people';
 
 const SHORT_SPEECH = 'Wait, this Friday?';
 const LONG_SPEECH = 'I got the tickets. We land on Friday at six, so dinner by the river. '.repeat(

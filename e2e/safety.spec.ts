@@ -1,5 +1,7 @@
 import { createGroup, expect, makeFriends, sendText, test } from './support';
-import { confirmDialog, createUsers, getButton, getChat, openProfile } from './support/people';
+import { getChat } from './support/chats';
+import { confirmDialog, getButton } from './support/controls';
+import { createUsers, openProfile } from './support/people';
 
 test('blocking hides the words of that person in a group preview', async ({ openApp }) => {
   const [mira, samir] = await createUsers('Mira Kova', 'Samir Aziz');

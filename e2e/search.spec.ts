@@ -1,6 +1,7 @@
 import { callApi, expect, sendText, sendVoice, test } from './support';
+import { getChat } from './support/chats';
+import { getButton } from './support/controls';
 import { createTripGroup, getMessageText, searchMessages, sendNotes } from './support/messages';
-import { getButton, getChat } from './support/people';
 
 test('a result highlights its match and opens at its message', async ({ openApp }) => {
   const { mira, lucia, group } = await createTripGroup();

@@ -1,6 +1,7 @@
 import { callApi, expect, test } from './support';
+import { getChat } from './support/chats';
+import { getButton } from './support/controls';
 import { createTripGroup, openConversation, sendNotes, sendTripTexts } from './support/messages';
-import { getButton, getChat } from './support/people';
 
 const getCatchUpButton = (page) => page.getByRole('button', { name: /^Catch me up/ });
 

@@ -1,5 +1,6 @@
 import { capture, createGroup, createUser, expect, sendText, sendVoice, test } from '../support';
-import { getButton, getChat } from '../support/people';
+import { getChat } from '../support/chats';
+import { getButton } from '../support/controls';
 import { lockRecording, pressRecordButton, waitForRecordedSeconds } from '../support/recording';
 
 const LONG_SPEECH = 'I got the tickets. We land on Friday at six, so dinner by the river? '.repeat(

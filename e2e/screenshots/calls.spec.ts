@@ -1,9 +1,11 @@
 import { capture, createGroup, expect, makeFriends, test } from '../support';
 import { expectAudio, expectVideo, observeConnections } from '../support/call-media';
 import { answerCall, callWithoutApp, getControl, startCall } from '../support/calls';
+import { setPreferences } from '../support/chats';
+import { getButton } from '../support/controls';
 import { openConversation } from '../support/messages';
 import { setAirplaneMode } from '../support/offline';
-import { createUsers, getButton, setPreferences } from '../support/people';
+import { createUsers } from '../support/people';
 
 const OBSERVED = { beforeLoad: observeConnections };
 const NAMES = ['Mira Kova', 'Lucía Ortega', 'Kenji Sato', 'Tomás Silva', 'Amara Diallo'];

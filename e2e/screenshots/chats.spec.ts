@@ -9,14 +9,9 @@ import {
   sendVoice,
   test,
 } from '../support';
-import {
-  createUsers,
-  getButton,
-  getChat,
-  openChatMenu,
-  setPreferences,
-  swipeChat,
-} from '../support/people';
+import { getChat, openChatMenu, setPreferences, swipeChat } from '../support/chats';
+import { getButton } from '../support/controls';
+import { createUsers } from '../support/people';
 
 const CHATS_ROUTE = '**/conversations?*';
 

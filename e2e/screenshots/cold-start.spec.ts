@@ -1,6 +1,8 @@
 import { capture, expect, makeFriends, sendText, sendVoice, test } from '../support';
+import { getChat } from '../support/chats';
+import { getButton, openTab } from '../support/controls';
 import { restartOffline, setAirplaneMode } from '../support/offline';
-import { createUsers, getButton, getChat, openTab } from '../support/people';
+import { createUsers } from '../support/people';
 
 test('a cold start without a network', async ({ openApp }) => {
   const [mira, samir] = await createUsers('Mira Kova', 'Samir Aziz');

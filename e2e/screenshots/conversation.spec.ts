@@ -1,4 +1,6 @@
 import { callApi, capture, expect, makeFriends, sendText, sendVoice, test } from '../support';
+import { getChat } from '../support/chats';
+import { getButton } from '../support/controls';
 import {
   chooseMessageAction,
   createTripGroup,
@@ -11,7 +13,7 @@ import {
   setEmotion,
   typeMessage,
 } from '../support/messages';
-import { createUsers, getButton, getChat } from '../support/people';
+import { createUsers } from '../support/people';
 
 const MESSAGES_ROUTE = '**/conversations/*/messages?*';
 const TRANSCRIPT_TIMEOUT = { timeout: 60_000 };

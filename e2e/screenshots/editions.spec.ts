@@ -10,6 +10,7 @@ import {
   sendVoice,
 } from '../support';
 import { setServerTime, test } from '../support/clock';
+import { getButton, openTab } from '../support/controls';
 import {
   getEditionCards,
   NEXT_MONDAY,
@@ -20,7 +21,6 @@ import {
   WEDNESDAY,
 } from '../support/editions';
 import { createTripGroup, setEmotion } from '../support/messages';
-import { getButton, openTab } from '../support/people';
 
 const SLIDE_NAMES = {
   totals: 'Totals',

@@ -1,8 +1,8 @@
 import { capture, createGroup, createUser, sendText, sendVoice } from '../support';
 import { setServerTime, test } from '../support/clock';
+import { openTab } from '../support/controls';
 import { NEXT_MONDAY, sendEmotions, waitUntilAnalyzed } from '../support/editions';
 import { createTranslator } from '../support/languages';
-import { openTab } from '../support/people';
 
 const t = createTranslator('de');
 const THURSDAY = '2027-01-07T12:00:00Z';

@@ -13,9 +13,11 @@ import {
   test,
 } from '../support';
 import { callWithoutApp } from '../support/calls';
+import { swipeChat } from '../support/chats';
+import { getButton, openTab } from '../support/controls';
 import { createTranslator, openChatByTitle, pressButton } from '../support/languages';
 import { getMessageText, openMessageMenu, sendTripTexts, setEmotion } from '../support/messages';
-import { createUsers, getButton, getPersonRow, openTab, swipeChat } from '../support/people';
+import { createUsers, getPersonRow } from '../support/people';
 import { lockRecording, pressRecordButton, waitForRecordedSeconds } from '../support/recording';
 
 const t = createTranslator('de');

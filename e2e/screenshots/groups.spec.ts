@@ -1,5 +1,7 @@
 import { capture, createGroup, createUser, expect, makeFriends, test } from '../support';
-import { createUsers, getButton, openGroupSettings } from '../support/people';
+import { openGroupSettings } from '../support/chats';
+import { getButton } from '../support/controls';
+import { createUsers } from '../support/people';
 
 test('New group, Group settings and their sheets', async ({ openApp }) => {
   const mira = await createUser('Mira Kova');

@@ -1,7 +1,7 @@
 import { capture, createGroup, createUser, sendText, test } from '../support';
+import { openTab } from '../support/controls';
 import { createTranslator, openChatByTitle, pressButton } from '../support/languages';
 import { setEmotion } from '../support/messages';
-import { openTab } from '../support/people';
 
 const t = createTranslator('ja');
 

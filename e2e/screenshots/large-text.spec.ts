@@ -7,6 +7,8 @@ import {
   sendVoice,
   test,
 } from '../support';
+import { getChat } from '../support/chats';
+import { getButton } from '../support/controls';
 import { scaleText } from '../support/large-text';
 import {
   createTripGroup,
@@ -15,7 +17,6 @@ import {
   openMessageMenu,
 } from '../support/messages';
 import { openSettings } from '../support/onboarding';
-import { getButton, getChat } from '../support/people';
 
 async function captureAt200Percent(page, name) {
   await scaleText(page, 2);

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { capture, createUser, expect, sendFriendRequest, sendText, test } from '../support';
+import { openTab } from '../support/controls';
 import { createTripGroup, openConversation } from '../support/messages';
 import { getBanner, openConnectedApp } from '../support/notifications';
-import { openTab } from '../support/people';
 
 const BANNER_DURATION_MS = 6000;
 

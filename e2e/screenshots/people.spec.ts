@@ -1,11 +1,10 @@
 import { capture, createUser, expect, makeFriends, sendFriendRequest, test } from '../support';
+import { getButton, openTab } from '../support/controls';
 import {
   createUsers,
-  getButton,
   getPersonRow,
   openFriendRequests,
   openProfile,
-  openTab,
   refuseContacts,
   searchPeople,
 } from '../support/people';

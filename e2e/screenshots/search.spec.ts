@@ -1,6 +1,6 @@
 import { capture, expect, makeFriends, sendText, sendVoice, test } from '../support';
+import { getChat } from '../support/chats';
 import { createTripGroup, searchMessages } from '../support/messages';
-import { getChat } from '../support/people';
 
 test('Search in each state', async ({ openApp }) => {
   const { mira, lucia, kenji, amara, group } = await createTripGroup();

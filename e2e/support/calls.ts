@@ -2,9 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { io, type Socket } from 'socket.io-client';
 
+import { getButton } from './controls';
 import { getServerUrl } from './environment';
 import { openConversation } from './messages';
-import { getButton } from './people';
 import type { TestUser } from './users';
 
 export const CALL_DURATION = /^\d\d:\d\d$/;

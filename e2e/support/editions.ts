@@ -3,10 +3,10 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { components } from '@/generated/api';
 
 import { callApi } from './api';
+import { openTab } from './controls';
 import { sendText } from './conversations';
 import { dragPointer } from './gestures';
 import { setEmotion } from './messages';
-import { openTab } from './people';
 import type { TestUser } from './users';
 
 type Message = components['schemas']['MessageResponse'];

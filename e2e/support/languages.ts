@@ -3,7 +3,8 @@ import { createInstance, type TFunction } from 'i18next';
 
 import { resources } from '@/i18n/resources';
 
-import { getButton, getChat } from './people';
+import { getChat } from './chats';
+import { getButton } from './controls';
 
 /** Returns the app's `t` for `language`, to find controls by their translated names. */
 export function createTranslator(language: keyof typeof resources): TFunction {

@@ -1,9 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { callApi } from './api';
+import { getChat } from './chats';
+import { getButton } from './controls';
 import { createGroup, sendText } from './conversations';
 import { longPress, swipeLeft } from './gestures';
-import { createUsers, getButton, getChat } from './people';
+import { createUsers } from './people';
 import type { TestUser } from './users';
 
 const TRIP_TEXTS = [

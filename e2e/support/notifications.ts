@@ -4,7 +4,7 @@ import type { PushNotification } from '@/shared/services/push';
 
 import { callApi } from './api';
 import type { OpenAppOptions } from './app';
-import { getTab } from './people';
+import { getTab } from './controls';
 import type { TestUser } from './users';
 
 export function getBanner(page: Page): Locator {
