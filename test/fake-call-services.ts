@@ -7,7 +7,7 @@ import type { WebRtcService } from '@/shared/services/webrtc';
 type Listener = (event: never) => void;
 
 /** Models the signalling states and their errors. Media is tested end to end. */
-export class FakePeerConnection {
+class FakePeerConnection {
   signalingState = 'stable';
   connectionState = 'new';
   localDescription: RTCSessionDescriptionInit | null = null;

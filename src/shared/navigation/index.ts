@@ -1,3 +1,3 @@
 export { buildProfileLink, CONVERSATION_PATH, LINK_PREFIX, PERSON_PATH } from './links';
 export type { PageProps, StackParamList, TabParamList } from './routes';
-export { useAppNavigation, type AppNavigation } from './use-app-navigation';
+export { useAppNavigation } from './use-app-navigation';

@@ -1,7 +1,7 @@
 /** `drafts` and `outbox` hold unsent audio. The operating system may clear `cache` at any time. */
 export type DirectoryName = 'drafts' | 'outbox' | 'cache';
 
-export type FileEntry = { name: string; byteCount: number; modifiedAt: number };
+type FileEntry = { name: string; byteCount: number; modifiedAt: number };
 
 /**
  * One directory of one account. Operations take effect in call order.

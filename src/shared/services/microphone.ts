@@ -4,7 +4,7 @@ export type MicrophonePermission = 'granted' | 'undetermined' | 'denied';
 /** Mono samples from -1 to 1. `sampleRate` is chosen by the hardware. */
 export type MicrophoneBuffer = { samples: Float32Array; sampleRate: number };
 
-export interface MicrophoneCapture {
+interface MicrophoneCapture {
   /** Releases the microphone and returns the audio session to playback mode. */
   stop(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-export type SystemCall = { id: string; name: string; video: boolean };
+type SystemCall = { id: string; name: string; video: boolean };
 
 export type SystemCallEnd = 'ended' | 'failed' | 'unanswered' | 'answeredElsewhere';
 

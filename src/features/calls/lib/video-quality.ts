@@ -1,7 +1,7 @@
 type VideoEncoding = { maxBitrate: number; scaleResolutionDownBy: number; maxFramerate: number };
 
 /** A phone encodes and uploads its video once per peer, so each copy shrinks as peers join. */
-export function getVideoEncoding(peerCount: number): VideoEncoding {
+function getVideoEncoding(peerCount: number): VideoEncoding {
   if (peerCount <= 1) return { maxBitrate: 1_200_000, scaleResolutionDownBy: 1, maxFramerate: 24 };
   if (peerCount <= 3) return { maxBitrate: 450_000, scaleResolutionDownBy: 1.5, maxFramerate: 20 };
   return { maxBitrate: 180_000, scaleResolutionDownBy: 3, maxFramerate: 15 };

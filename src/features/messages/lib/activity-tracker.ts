@@ -4,7 +4,7 @@ import type { Schemas } from '@/shared/api';
 import { combineCleanups } from '@/shared/lib/listener-set';
 import type { Realtime } from '@/shared/realtime';
 
-export type ActivityKind = Exclude<Schemas['Activity'], 'idle'>;
+type ActivityKind = Exclude<Schemas['Activity'], 'idle'>;
 
 export interface MemberActivity {
   conversationId: string;
