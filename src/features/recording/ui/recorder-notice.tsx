@@ -25,8 +25,8 @@ export function RecorderNotice({ conversationId }: { conversationId: string }) {
   useEffect(() => {
     if (!message) return;
     playHaptic(notice === 'tooShort' ? 'light' : 'warning');
-    AccessibilityInfo.announceForAccessibility(message);
     if (notice === 'permissionDenied') return;
+    AccessibilityInfo.announceForAccessibility(message);
     const durationMs = notice === 'tooShort' ? HINT_DURATION_MS : EXPLANATION_DURATION_MS;
     const timer = setTimeout(() => recorder.dismissNotice(), durationMs);
     return () => clearTimeout(timer);
