@@ -47,10 +47,7 @@ class EmotionModel:
 
         token_indexes = [self.indexes.get(token.text, self.indexes[UNKNOWN]) for token in sequence]
         is_negated = np.array([token.is_negated for token in sequence])
-        for embeddings, filters, output_weights in zip(
-            self.embeddings, self.filters, self.output_weights, strict=True
-        ):
-            inputs = embeddings[token_indexes].astype(np.float32)
-            activations = compute_activations(inputs, is_negated, np.array([0]), filters)
-            logits += activations.pooled[0] @ output_weights
+        inputs = self.embeddings[:, token_indexes].astype(np.float32)
+        activations = compute_activations(inputs, is_negated, np.array([0]), self.filters)
+        logits += (activations.pooled @ self.output_weights).sum(axis=(0, 1))
         return logits

@@ -8,7 +8,8 @@ from numpy.typing import NDArray
 Floats = NDArray[np.float32]
 Indexes = NDArray[np.intp]
 
-WINDOW_LENGTH = 3
+WINDOW_OFFSETS = np.array([-1, 0, 1])
+WINDOW_LENGTH = len(WINDOW_OFFSETS)
 
 
 @dataclass(frozen=True)
@@ -27,16 +28,19 @@ def compute_activations(
 
     Negated tokens enter through channels of their own, so "not sad" shares no weight with "sad".
     Every message begins and ends with the same boundary token, so no window sees the words of
-    another. `pooled` holds the maximum and then the mean of each filter.
+    another. `pooled` holds the maximum and then the mean of each filter. A leading axis on
+    `embeddings` and `filters` runs several networks at once.
     """
     negation = is_negated[:, np.newaxis]
-    channels = np.hstack([embeddings * ~negation, embeddings * negation])
-    windows = np.hstack([np.roll(channels, 1, axis=0), channels, np.roll(channels, -1, axis=0)])
+    channels = np.concatenate([embeddings * ~negation, embeddings * negation], axis=-1)
+    token_count = len(is_negated)
+    window_indexes = (np.arange(token_count)[:, np.newaxis] + WINDOW_OFFSETS) % token_count
+    windows = channels[..., window_indexes, :].reshape(*channels.shape[:-1], -1)
     hidden = np.maximum(windows @ filters, 0)
-    lengths = np.diff(starts, append=len(hidden)).astype(np.float32)[:, np.newaxis]
-    pooled = np.hstack(
-        [np.maximum.reduceat(hidden, starts), np.add.reduceat(hidden, starts) / lengths]
-    )
+    lengths = np.diff(starts, append=token_count).astype(np.float32)[:, np.newaxis]
+    maxima = np.maximum.reduceat(hidden, starts, axis=-2)
+    means = np.add.reduceat(hidden, starts, axis=-2) / lengths
+    pooled = np.concatenate([maxima, means], axis=-1)
     return Activations(windows, hidden, pooled)
 
 
