@@ -90,7 +90,8 @@ class SocketEndpoint(socketio.AsyncNamespace):  # type: ignore[misc]
         if event_name == "connect" and manager.is_pre_connected(socket_id, self.namespace):
             environ, auth = arguments
             await self._accept_connection(socket_id, environ["asgi.scope"], auth)
-        elif event_name == "disconnect" and self._connections.pop(socket_id, None):
+        elif event_name == "disconnect" and socket_id in self._connections:
+            del self._connections[socket_id]
             CONNECTED_SOCKETS.dec()
         return None
 

@@ -113,13 +113,13 @@ async def retry_stalled_jobs(context: Context) -> None:
         overdue_ids = await connection.scalars(
             OVERDUE_JOBS_QUERY, {"max_duration": MAX_JOB_DURATION}
         )
-    for job_id in {*overdue_ids, *(job.id for job in orphaned_jobs)}:
+    for job_id in {*overdue_ids, *(job.id for job in orphaned_jobs if job.id is not None)}:
         await manager.retry_job_by_id_async(job_id, retry_at=get_system_time())
 
 
 async def measure_queues(context: Context) -> None:
     async with context.engine.connect() as connection:
-        counts = dict((await connection.execute(WAITING_JOBS_QUERY)).all())
+        counts: dict[str, int] = dict((await connection.execute(WAITING_JOBS_QUERY)).all())
     for queue in Queue:
         WAITING_JOBS.labels(queue).set(counts.get(queue, 0))
 
