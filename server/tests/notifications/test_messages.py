@@ -166,6 +166,37 @@ async def test_a_late_transcript_does_not_notify_again(server, push_sender, ana,
     assert await phone.list_bodies() == ["Voice message"]
 
 
+async def test_a_correction_of_a_pending_transcript_notifies(server, ana, direct_id, phone):
+    server.inference.transcription_gate.clear()
+    message = await ana.send_voice(direct_id)
+    await ana.call("PUT", f"/messages/{message['id']}/transcript", {"transcript": "Corrected"})
+
+    server.inference.transcription_gate.set()
+
+    assert await phone.list_bodies() == ["Corrected"]
+
+
+async def test_a_correction_of_a_finished_transcript_does_not_notify_again(ana, direct_id, phone):
+    message = await ana.send_voice(direct_id)
+    await ana.server.wait_for_jobs()
+
+    await ana.call("PUT", f"/messages/{message['id']}/transcript", {"transcript": "Corrected"})
+
+    assert await phone.list_bodies() == [ENGLISH_TEXT]
+
+
+async def test_changing_a_pending_transcript_to_a_language_without_a_model_notifies(
+    server, ana, direct_id, phone
+):
+    server.inference.transcription_gate.clear()
+    message = await ana.send_voice(direct_id)
+    await ana.call("POST", f"/messages/{message['id']}/transcription", {"language": "pt"})
+
+    server.inference.transcription_gate.set()
+
+    assert await phone.list_bodies() == ["Voice message"]
+
+
 async def test_a_long_message_fits_a_push_payload(ana, direct_id, phone):
     family = "👨‍👩‍👧‍👦"
 

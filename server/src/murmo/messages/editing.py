@@ -16,6 +16,7 @@ from murmo.messages.models import Message, MessageKind, TranscriptStatus
 from murmo.messages.schemas import MessageResponse
 from murmo.messages.timeline import lock_message, publish_change
 from murmo.messages.transcription import finish_transcription, start_transcription
+from murmo.notifications.jobs import queue_message_notification
 from murmo.summaries.models import Summary
 
 
@@ -163,6 +164,7 @@ async def correct_transcript(
     # A correction delivers new words, as a send does.
     require_reachable_peer(conversation)
     await delete_quoting_summaries(transaction, conversation, {"messageId": str(message.id)})
+    was_pending = message.transcript_status is TranscriptStatus.PENDING
     clear_enrichment(message)
     finish_transcription(message, TranscriptStatus.DONE)
     message.transcript = transcript
@@ -172,6 +174,8 @@ async def correct_transcript(
     )
     enrich_inline(message, transcript)
     await queue_enrichment(transaction, message, conversation.get_readers(message.sequence))
+    if was_pending:
+        await queue_message_notification(transaction, message.id)
     return publish_change(transaction, conversation, message)
 
 
@@ -192,5 +196,8 @@ async def transcribe_again(
     elif message.transcript_status in (TranscriptStatus.PENDING, TranscriptStatus.DONE):
         return MessageResponse.model_validate(message)
     language = language or message.source_language or conversation.get_member(user_id).language
+    was_pending = message.transcript_status is TranscriptStatus.PENDING
     await start_transcription(transaction, message, language)
+    if was_pending and message.transcript_status is not TranscriptStatus.PENDING:
+        await queue_message_notification(transaction, message.id)
     return publish_change(transaction, conversation, message)
