@@ -76,7 +76,7 @@ async def advance_call(
         await finish_call(transaction, conversation, call, end_reason)
     if end_reason is not None or has_ring_expired:
         ringing_participants = call.list_participants(ParticipantState.RINGING)
-        await mark_missed(transaction, conversation, call, ringing_participants)
+        await mark_missed(transaction, call, ringing_participants)
     call.revision += 1
     response = create_call_response(call, now)
     transaction.emit(CALL_STATE, response, to=conversation.member_ids)

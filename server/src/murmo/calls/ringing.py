@@ -8,7 +8,6 @@ from sqlalchemy import exists, select
 from murmo.calls.events import CALL_RING
 from murmo.calls.models import Call, Participant, ParticipantState
 from murmo.calls.responses import create_ring
-from murmo.conversations.locking import LockedConversation
 from murmo.conversations.models import Membership
 from murmo.core.context import Transaction
 from murmo.moderation.queries import has_block_between
@@ -21,9 +20,7 @@ from murmo.notifications.jobs import (
 from murmo.profiles.models import Profile
 
 
-async def announce_ring(
-    transaction: Transaction, conversation: LockedConversation, call: Call, user_ids: Sequence[UUID]
-) -> None:
+async def announce_ring(transaction: Transaction, call: Call, user_ids: Sequence[UUID]) -> None:
     transaction.emit(CALL_RING, await create_ring(transaction, call), to=user_ids)
     if user_ids:
         arguments = CallArguments(call_id=call.id, user_ids=list(user_ids))
@@ -32,7 +29,6 @@ async def announce_ring(
 
 async def mark_missed(
     transaction: Transaction,
-    conversation: LockedConversation,
     call: Call,
     participants: Sequence[Participant],
     state: ParticipantState = ParticipantState.MISSED,
@@ -44,9 +40,7 @@ async def mark_missed(
         await queue_notification(transaction, NOTIFY_MISSED_CALL, arguments)
 
 
-async def ring_members(
-    transaction: Transaction, conversation: LockedConversation, call: Call
-) -> None:
+async def ring_members(transaction: Transaction, call: Call) -> None:
     """A mute, a block or `notify_calls` keeps a member from being rung. They can still join."""
     is_busy = exists().where(
         Participant.user_id == Membership.user_id, Participant.state == ParticipantState.JOINED
@@ -70,5 +64,5 @@ async def ring_members(
             busy_participants.append(participant)
         else:
             ringing_ids.append(user_id)
-    await announce_ring(transaction, conversation, call, ringing_ids)
-    await mark_missed(transaction, conversation, call, busy_participants, ParticipantState.BUSY)
+    await announce_ring(transaction, call, ringing_ids)
+    await mark_missed(transaction, call, busy_participants, ParticipantState.BUSY)

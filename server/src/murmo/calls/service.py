@@ -128,7 +128,7 @@ async def start_call(
     )
     transaction.session.add(call)
     await admit_device(transaction, call, request, caller)
-    await ring_members(transaction, conversation, call)
+    await ring_members(transaction, call)
     return await advance_call(transaction, conversation, call)
 
 
