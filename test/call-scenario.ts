@@ -64,6 +64,10 @@ export function createCallScenario({ hasSystemScreen = true } = {}) {
     },
   });
   socket.handlers['call:update'] = () => buildCall();
+  socket.handlers['call:end'] = () => {
+    server.peerIds = server.peerIds.filter((peerId) => peerId !== OWN_PEER_ID);
+    return null;
+  };
   socket.handlers['call:start'] = socket.handlers['call:join'] = () => {
     server.peerIds.push(OWN_PEER_ID);
     return { call: buildCall(), iceServers: [] };

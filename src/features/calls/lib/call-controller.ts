@@ -39,7 +39,10 @@ export class CallController {
     return combineCleanups(
       realtime.onResync(() => this.synchronize()),
       realtime.on('call:ring', () => this.synchronize()),
-      realtime.on('call:state', (call) => this.receiveCall(call)),
+      realtime.on('call:state', (call) => {
+        this.receiveCall(call);
+        this.leaveIfEnded(call);
+      }),
       realtime.on('membership:changed', (event) => this.receiveMembership(event)),
       () => {
         this.isStarted = false;
@@ -93,6 +96,7 @@ export class CallController {
     if (!this.isStarted) return;
     this.state.setState({ liveCalls: items });
     this.recentEvents.forEach((call) => this.receiveCall(call));
+    items.forEach((call) => this.leaveIfEnded(call));
 
     const session = this.getLiveSession();
     const isStillRinging = rings.some(({ callId }) => callId === session?.callId);
@@ -120,6 +124,16 @@ export class CallController {
     this.recentEvents.set(call.id, call);
     const others = liveCalls.filter(({ id }) => id !== call.id);
     this.state.setState({ liveCalls: call.endReason ? others : [...others, call] });
+  }
+
+  /** The server lists an ended session if its `call:end` failed or its admission timed out. */
+  private leaveIfEnded({ id: callId, participants }: Call): void {
+    const { session } = this.state.getState();
+    if (session?.phase !== 'ended') return;
+    const { peerId } = session;
+    if (participants.some((participant) => participant.peerId === peerId)) {
+      this.options.realtime.notify('call:end', { callId, peerId });
+    }
   }
 
   private receiveMembership({ conversationId, isMember }: Schemas['MembershipEvent']): void {

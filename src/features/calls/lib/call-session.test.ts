@@ -53,7 +53,7 @@ test('hanging up during the permission prompt calls nobody', async () => {
 });
 
 test('hanging up before the admission arrives cancels the call', async () => {
-  const { placeCall, socket, getSession, listSent } = createCallScenario();
+  const { placeCall, socket, server, getSession } = createCallScenario();
   const admit = socket.handlers['call:start'];
   socket.handlers['call:start'] = () => {
     getSession().hangUp();
@@ -62,7 +62,33 @@ test('hanging up before the admission arrives cancels the call', async () => {
 
   await placeCall();
 
-  expect(listSent('call:end')).toEqual([{ callId: 'call', peerId: OWN_PEER_ID }]);
+  expect(server.peerIds).toEqual([]);
+});
+
+test('a hang-up that the server failed to store is repeated', async () => {
+  const { placeCall, socket, server, getSession } = createCallScenario();
+  await placeCall(['peer-8', 'peer-9']);
+  socket.handlers['call:end'] = jest.fn(socket.handlers['call:end']).mockImplementationOnce(() => {
+    throw new ApiError('unavailable');
+  });
+
+  getSession().hangUp();
+  await settle();
+
+  expect(server.peerIds).toEqual(['peer-8', 'peer-9']);
+});
+
+test('a call that starts after its request timed out is cancelled', async () => {
+  const { placeCall, socket, server, receiveState } = createCallScenario();
+  socket.handlers['call:start'] = () => {
+    throw new ApiError('timeout');
+  };
+  await placeCall();
+
+  server.peerIds.push(OWN_PEER_ID);
+  await receiveState();
+
+  expect(server.peerIds).toEqual([]);
 });
 
 test('a refused microphone calls nobody', async () => {

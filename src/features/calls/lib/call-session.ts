@@ -49,7 +49,7 @@ export class CallSession {
   }));
   readonly media: LocalMedia;
   callId: string | undefined;
-  private readonly peerId: string;
+  readonly peerId: string;
   private readonly unsubscribe: () => void;
   private call: Call | null = null;
   private mesh: Mesh | null = null;
