@@ -145,6 +145,9 @@ async def test_a_call_is_signalled_between_servers(ana, ben, direct_id):
     await caller.wait_for_event("call:offer", sdp="offer")
     await caller.call("call:answer", call | {"toPeerId": callee_id, "sdp": "answer"})
     await callee.wait_for_event("call:answer", sdp="answer")
+    candidate = {"candidate": "candidate", "sdpMLineIndex": 0}
+    await caller.call("call:ice", call | candidate | {"toPeerId": callee_id})
+    await callee.wait_for_event("call:ice", fromPeerId=caller_id, **candidate)
     await caller.call("call:end", call | {"peerId": caller_id})
 
     await callee.wait_for_event("call:state", state="ended")
