@@ -79,7 +79,7 @@ async def test_generated_requests_get_documented_responses(server, schema, name)
     await asyncio.to_thread(check_response)
 
 
-@pytest.mark.parametrize("name", filter(list_body_fields, ROUTES))
+@pytest.mark.parametrize("name", [name for name in ROUTES if list_body_fields(name)])
 async def test_awkward_values_in_a_body_cause_no_server_error(server, name):
     scenario = await prepare_scenario(server, ROUTES[name])
     valid_body = scenario.fill(ROUTES[name].body or {}, "owner")
@@ -96,7 +96,7 @@ async def test_awkward_values_in_a_body_cause_no_server_error(server, name):
             assert response.status_code < 500, (field, value)
 
 
-@pytest.mark.parametrize("name", filter(list_query_parameters, ROUTES))
+@pytest.mark.parametrize("name", [name for name in ROUTES if list_query_parameters(name)])
 async def test_awkward_values_in_a_query_cause_no_server_error(server, name):
     scenario = await prepare_scenario(server, ROUTES[name])
 
