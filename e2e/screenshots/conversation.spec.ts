@@ -23,7 +23,7 @@ test('a group conversation and its menus', async ({ openApp }) => {
   const page = await openConversation(await openApp(mira), 'Lisbon trip');
   const tickets = await sendVoice(lucia, group, 'I got the tickets! We land on Friday at six.');
   const table = await sendText(mira, group, "Perfect, I'll book a table", { parentId: tickets.id });
-  await sendText(lucia, group, 'Vamos jantar perto do rio?');
+  await sendText(lucia, group, 'O restaurante fica perto do rio.');
   const question = await sendVoice(kenji, group, 'Wait, this Friday?', { filter: 'radio' });
   await expect(getMessageText(page, /this Friday/i)).toBeVisible(TRANSCRIPT_TIMEOUT);
   await setEmotion(lucia, tickets, 'joy');
