@@ -23,6 +23,8 @@ export const lightColors = {
   conversationBackground: '#FBF2D8',
   /** Sheets and dialogs. */
   overlayBackground: '#F7F7F7',
+  /** Nearly opaque, so that the text behind a menu is not legible between its cards. */
+  menuBackdrop: 'rgba(100, 96, 84, 0.97)',
   surface: WHITE,
   sentBubble: BUTTER,
   text: INK,
@@ -47,6 +49,7 @@ export const darkColors: Colors = {
   background: '#141311',
   conversationBackground: '#1B1915',
   overlayBackground: '#1B1915',
+  menuBackdrop: 'rgba(11, 10, 8, 0.97)',
   surface: '#2A2723',
   sentBubble: '#4A3F1E',
   text: '#F7F4EC',

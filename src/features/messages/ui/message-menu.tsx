@@ -19,6 +19,7 @@ import { Icon, type IconComponent, PressableScale, Text } from '@/shared/ui';
 import { QUICK_REACTIONS } from '../lib/reactions';
 
 const REACTION_BAR_HEIGHT = 52;
+const REACTION_BAR_WIDTH = QUICK_REACTIONS.length * sizes.touchTarget + 8;
 const FADE_MS = 140;
 
 export type MessageAction = {
@@ -49,7 +50,9 @@ export function MessageMenu({ onClose, ...content }: MessageMenuContent & { onCl
   const firstActionRef = useRef<View>(null);
   const paddingTop = insets.top + spacing.row;
   const indent = isOwn ? 0 : frame.x - spacing.screen;
-  const maxBubbleWidth = useWindowDimensions().width - 2 * spacing.screen - indent;
+  const contentWidth = useWindowDimensions().width - 2 * spacing.screen;
+  const maxBarIndent = contentWidth - REACTION_BAR_WIDTH;
+  const maxBubbleWidth = contentWidth - indent;
   const bubbleWidth = Math.min(Math.ceil(frame.width), maxBubbleWidth);
   const barHeight = onToggleReaction ? REACTION_BAR_HEIGHT + spacing.row : 0;
 
@@ -95,7 +98,7 @@ export function MessageMenu({ onClose, ...content }: MessageMenuContent & { onCl
       />
       <View style={[styles.spacer, { height: Math.max(0, frame.y - barHeight - paddingTop) }]} />
       {onToggleReaction && (
-        <View style={styles.reactions}>
+        <View style={[styles.reactions, { marginLeft: Math.min(indent, maxBarIndent) }]}>
           {QUICK_REACTIONS.map((emoji) => (
             <PressableScale
               key={emoji}
@@ -148,14 +151,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.screen,
   },
   trailing: { alignItems: 'flex-end' },
-  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.menuBackdrop },
   spacer: { flexShrink: 1_000_000, pointerEvents: 'none' },
   reactions: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
+    width: REACTION_BAR_WIDTH,
     height: REACTION_BAR_HEIGHT,
     marginBottom: spacing.row,
-    paddingHorizontal: 4,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
@@ -179,7 +183,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 0,
     flexShrink: 1,
     minWidth: 232,
-
     marginTop: spacing.row,
     borderRadius: radii.row,
     backgroundColor: colors.surface,
