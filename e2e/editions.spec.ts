@@ -62,7 +62,7 @@ test('acceptance 11: Monday 06:00 brings last week, with shares that add up to 1
   await setServerTime(NEXT_MONDAY);
 
   await expect(getEditionCards(page)).toHaveAccessibleName(
-    /^Jan 4 – Jan 10.*, New, A joyful week, 10 messages/,
+    /^Jan 4 – (10|Jan 10, 2027), New, A joyful week, 10 messages/,
   );
   await openLatestEdition(page);
   await expect(page.getByRole('group', { name: '10 messages' })).toBeVisible();

@@ -45,3 +45,17 @@ test('a date from a server clock that runs ahead is shown as past', () => {
 test('a range of calendar days keeps its days', () => {
   expect(createFormatter().formatDateRange('2026-12-28', '2027-01-03')).toBe('Dec 28 – Jan 3');
 });
+
+test.each([
+  ['en', 'Jan 4 – 10'],
+  ['ja', '1月4日 – 10日'],
+  ['de', '4. Jan. – 10. Jan.'],
+])('a range within one month in %s is %s', (language, expected) => {
+  expect(createFormatter({ language }).formatDateRange('2027-01-04', '2027-01-10')).toBe(expected);
+});
+
+test('a range within a month of another year names the year', () => {
+  expect(createFormatter().formatDateRange('2026-12-14', '2026-12-20')).toBe(
+    'Dec 14 – Dec 20, 2026',
+  );
+});

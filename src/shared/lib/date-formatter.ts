@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { isThisYear } from 'date-fns/isThisYear';
 import type { Locale } from 'date-fns/locale';
 import { de } from 'date-fns/locale/de';
@@ -11,6 +12,7 @@ import { ptBR } from 'date-fns/locale/pt-BR';
 import { parseISO } from 'date-fns/parseISO';
 
 const DATE_LOCALES: Record<string, Locale> = { de, en: enUS, es, fr, ja, pt: ptBR };
+const MONTH_FIRST_LANGUAGES = ['en', 'ja'];
 const DAYS_PER_WEEK = 7;
 
 /** A Date or an ISO 8601 string. A string without a time is a local calendar day. */
@@ -25,7 +27,7 @@ export type DateFormatter = {
   formatDay: (date: DateInput) => string;
   /** 2 days ago */
   formatRelative: (date: DateInput) => string;
-  /** Dec 28 – Jan 3 */
+  /** Jan 4 – 10 or Dec 28 – Jan 3 */
   formatDateRange: (start: DateInput, end: DateInput) => string;
 };
 
@@ -57,6 +59,7 @@ export function createDateFormatter({
   });
   const shortWeekday = createFormat({ weekday: 'short' });
   const longWeekday = createFormat({ weekday: 'long' });
+  const dayOfMonth = createFormat({ day: 'numeric' });
   const monthAndDay = createFormat({ month: 'short', day: 'numeric' });
   const fullDate = createFormat({ year: 'numeric', month: 'short', day: 'numeric' });
 
@@ -67,6 +70,14 @@ export function createDateFormatter({
     if (ageInDays <= 0) return todayText;
     if (ageInDays === 1) return yesterdayLabel;
     return ageInDays < DAYS_PER_WEEK ? weekday.format(date) : formatDate(date);
+  }
+
+  // Hermes does not implement `Intl.DateTimeFormat.prototype.formatRange`.
+  function formatRange(start: Date, end: Date): string {
+    const omitsEndMonth =
+      MONTH_FIRST_LANGUAGES.includes(language) && isSameMonth(start, end) && isThisYear(end);
+    const endText = omitsEndMonth ? dayOfMonth.format(end) : formatDate(end);
+    return `${monthAndDay.format(start)} – ${endText}`;
   }
 
   const formatTime = (date: DateInput) => time.format(parseDate(date));
@@ -80,7 +91,6 @@ export function createDateFormatter({
         addSuffix: true,
         locale: DATE_LOCALES[language],
       }),
-    formatDateRange: (start, end) =>
-      `${monthAndDay.format(parseDate(start))} – ${formatDate(parseDate(end))}`,
+    formatDateRange: (start, end) => formatRange(parseDate(start), parseDate(end)),
   };
 }

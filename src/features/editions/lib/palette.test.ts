@@ -1,8 +1,8 @@
 import tinycolor from 'tinycolor2';
 
-import { pastels, themes } from '@/shared/theme';
+import { getAvatarTint, pastels, themes } from '@/shared/theme';
 
-import { getPalette } from './palette';
+import { getDistinctAvatarTint, getPalette } from './palette';
 
 test.each(['light', 'dark'])('secondary text has a contrast of 4.5 on every %s slide', (scheme) => {
   const theme = themes[scheme];
@@ -11,4 +11,10 @@ test.each(['light', 'dark'])('secondary text has a contrast of 4.5 on every %s s
     .map((background) => tinycolor.readability(background, theme.colors.secondaryText));
 
   expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+});
+
+test('an avatar on a background of its own tint takes the card colour', () => {
+  const palette = getPalette(getAvatarTint('mira'), themes.light);
+
+  expect(getDistinctAvatarTint('mira', palette)).toBe(palette.card);
 });

@@ -1,6 +1,6 @@
 import tinycolor from 'tinycolor2';
 
-import type { Theme } from '@/shared/theme';
+import { getAvatarTint, type Theme } from '@/shared/theme';
 
 export interface Palette {
   background: string;
@@ -18,4 +18,10 @@ export function getPalette(pastel: string, { scheme, colors }: Theme): Palette {
     background: tinycolor({ h, ...DARK_BACKGROUND }).toHexString(),
     card: tinycolor({ h, ...DARK_CARD }).toHexString(),
   };
+}
+
+/** Returns the avatar tint of `userId`, or the card colour if that tint is the background's. */
+export function getDistinctAvatarTint(userId: string, { background, card }: Palette): string {
+  const tint = getAvatarTint(userId);
+  return tint === background ? card : tint;
 }

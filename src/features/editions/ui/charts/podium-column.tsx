@@ -9,6 +9,7 @@ import type { Schemas } from '@/shared/api';
 import { createThemedStyles, radii, useTheme } from '@/shared/theme';
 import { Icon, Text } from '@/shared/ui';
 
+import { getDistinctAvatarTint } from '../../lib/palette';
 import { getStageProgress } from '../../lib/reveal';
 import { CountUp } from '../viewer/count-up';
 import { Entrance } from '../viewer/entrance';
@@ -63,7 +64,11 @@ export function PodiumColumn(props: PodiumColumnProps) {
           <Icon icon={Crown} size={CROWN_SIZE} filled />
         </Entrance>
       )}
-      <UserAvatar userId={userId} size={avatarSize} style={styles.avatar} />
+      <UserAvatar
+        userId={userId}
+        size={avatarSize}
+        style={[styles.avatar, { backgroundColor: getDistinctAvatarTint(userId, palette) }]}
+      />
       <Text
         weight="bold"
         numberOfLines={1}

@@ -10,7 +10,7 @@ import { getDirectionStyle } from '@/shared/lib/text-direction';
 import { pastels, radii, useTheme } from '@/shared/theme';
 import { Button, PressableScale, Tag, Text } from '@/shared/ui';
 
-import { getPalette } from '../../lib/palette';
+import { getDistinctAvatarTint, getPalette } from '../../lib/palette';
 import { Entrance } from '../viewer/entrance';
 import { useSlide, type SlideProps } from '../viewer/slide-context';
 import { EmptySlide, SlideHeadline } from '../viewer/slide-parts';
@@ -59,6 +59,7 @@ function HighlightCard({ highlight, index, onOpenMessage }: HighlightCardProps) 
   const { text, isTranslated } = getDisplayText(message, useViewer());
   const palette = getPalette(CARD_PASTELS[index] ?? pastels.mint, theme);
   const backgroundColor = theme.scheme === 'light' ? palette.background : palette.card;
+  const avatarTint = getDistinctAvatarTint(message.senderId, palette);
 
   return (
     <View style={index % 2 === 0 ? styles.tiltedLeft : styles.tiltedRight}>
@@ -81,7 +82,7 @@ function HighlightCard({ highlight, index, onOpenMessage }: HighlightCardProps) 
           <UserAvatar
             userId={message.senderId}
             size={30}
-            style={[styles.avatar, { borderColor: theme.colors.ink }]}
+            style={[styles.avatar, { borderColor: theme.colors.ink, backgroundColor: avatarTint }]}
           />
           <Text variant="secondary" weight="bold" numberOfLines={1} style={styles.name}>
             {senderName}
