@@ -97,8 +97,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedPill: { backgroundColor: colors.accent },
   badge: {
     position: 'absolute',
-    top: -5,
-    left: 33,
+    top: -6,
+    left: 36,
     paddingHorizontal: 4,
     borderWidth: 2,
     borderColor: colors.surface,

@@ -23,6 +23,7 @@ export function ConversationPage({ route: { params }, navigation }: PageProps<'C
             title={t('page.noAccessTitle')}
             message={t('page.noAccessMessage')}
             actionLabel={t('page.backToChats')}
+            actionVariant="primary"
             onAction={() => navigation.popTo('Tabs', { screen: 'Chats' })}
           />
         </ScrollContent>

@@ -2,23 +2,28 @@ import { useIsFocused } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { useErrorMessage } from '@/shared/lib/use-error-message';
 import { createThemedStyles, radii, spacing, type Emotion } from '@/shared/theme';
 
 import { PillButton } from './button';
+import type { ButtonVariant } from './button-variants';
 import { Icon } from './icon';
 import { Orb } from './orb/orb';
 import { HALO_OVERFLOW } from './orb/orb-halo';
 import { Text } from './text';
+
+/** In a shorter window, the large orb pushes the action to the edge of the screen. */
+const MIN_LARGE_ORB_WINDOW_HEIGHT = 640;
 
 type EmptyStateProps = {
   emotion?: Emotion;
   title: string;
   message?: string;
   actionLabel?: string;
+  actionVariant?: ButtonVariant;
   onAction?: () => void;
   /** Draws a smaller orb, for a sheet or a section of a screen. */
   compact?: boolean;
@@ -30,12 +35,14 @@ export function EmptyState({
   title,
   message,
   actionLabel,
+  actionVariant,
   onAction,
   compact = false,
   children,
 }: EmptyStateProps) {
   const styles = useStyles();
-  const orbSize = compact ? 80 : 132;
+  const isWindowShort = useWindowDimensions().height < MIN_LARGE_ORB_WINDOW_HEIGHT;
+  const orbSize = compact || isWindowShort ? 80 : 132;
   return (
     <View style={styles.state}>
       <View style={{ padding: orbSize * HALO_OVERFLOW }}>
@@ -50,7 +57,13 @@ export function EmptyState({
         </Text>
       ) : null}
       {actionLabel && onAction ? (
-        <PillButton label={actionLabel} size="large" onPress={onAction} style={styles.action} />
+        <PillButton
+          label={actionLabel}
+          variant={actionVariant}
+          size="large"
+          onPress={onAction}
+          style={styles.action}
+        />
       ) : null}
       {children}
     </View>
@@ -72,6 +85,7 @@ export function ErrorState({ error, onRetry, ...props }: ErrorStateProps) {
       title={t('errorTitle')}
       message={message}
       actionLabel={t('retry')}
+      actionVariant="primary"
       onAction={() => onRetry()}
       {...props}
     />
