@@ -1,11 +1,11 @@
 import { Contact, getPermissionsAsync } from 'expo-contacts';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { createContacts } from './contacts';
 
 jest.mock('expo-contacts', () => ({
   ContactField: { FULL_NAME: 'fullName', PHONES: 'phones', EMAILS: 'emails' },
-  ContactsSortOrder: { UserDefault: 'userDefault' },
+  ContactsSortOrder: { UserDefault: 'userDefault', GivenName: 'givenName' },
   Contact: { getAllDetails: jest.fn() },
   getPermissionsAsync: jest.fn(),
 }));
@@ -31,6 +31,15 @@ test('prefers a phone number to an email address', async () => {
   const contacts = await createContacts().listContacts();
 
   expect(contacts.map(({ address }) => address)).toEqual(['555 0127', 'ben@example.com', null]);
+});
+
+test('asks for a sort order that the platform applies', async () => {
+  Contact.getAllDetails.mockResolvedValue([]);
+
+  await createContacts().listContacts();
+
+  const sortOrder = Platform.OS === 'ios' ? 'userDefault' : 'givenName';
+  expect(Contact.getAllDetails.mock.lastCall[1]).toEqual({ sortOrder });
 });
 
 test('omits contacts without a name', async () => {

@@ -6,7 +6,7 @@ import {
   getPermissionsAsync,
   requestPermissionsAsync,
 } from 'expo-contacts';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { ContactsPermission, ContactsService, PhoneContact } from '@/shared/services/contacts';
 
@@ -18,7 +18,10 @@ function toPermission({ granted, canAskAgain }: ContactsPermissionResponse): Con
 }
 
 async function listContacts(): Promise<PhoneContact[]> {
-  const records = await Contact.getAllDetails(FIELDS, { sortOrder: ContactsSortOrder.UserDefault });
+  // On Android `UserDefault` does not sort at all.
+  const sortOrder =
+    Platform.OS === 'ios' ? ContactsSortOrder.UserDefault : ContactsSortOrder.GivenName;
+  const records = await Contact.getAllDetails(FIELDS, { sortOrder });
   return records.flatMap(({ id, fullName, phones, emails }) => {
     // The native records declare every field as nullable, unlike the TypeScript types.
     const name = fullName?.trim();

@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV } from 'react-native-mmkv';
 
 import { createDataServices } from './data-services';
 
@@ -13,7 +13,10 @@ jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
   setItemAsync: jest.fn(),
 }));
-jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
+jest.mock('react-native-mmkv', () => ({
+  createMMKV: jest.fn(() => ({ clearAll: jest.fn(), encrypt: jest.fn() })),
+  deleteMMKV: jest.fn(),
+}));
 
 async function changeAppState(status) {
   AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(status));
@@ -44,6 +47,30 @@ test('a store is encrypted, and recovers from an interrupted write', () => {
   });
 });
 
+test('deleting an open store empties it and keeps its native instance', () => {
+  const store = services.storage.openStore('account', 'key');
+
+  services.storage.deleteStore('account');
+
+  expect(store.clearAll).toHaveBeenCalledTimes(1);
+  expect(deleteMMKV).not.toHaveBeenCalled();
+});
+
+test('deleting a store that is not open removes its files', () => {
+  services.storage.deleteStore('account');
+
+  expect(deleteMMKV).toHaveBeenCalledWith('account');
+});
+
+test('a deleted store is opened again with the new key', () => {
+  services.storage.openStore('account', 'old-key');
+  services.storage.deleteStore('account');
+
+  const store = services.storage.openStore('account', 'new-key');
+
+  expect(store.encrypt).toHaveBeenCalledWith('new-key', 'AES-256');
+});
+
 test('a repeated network state notifies once', () => {
   const listener = jest.fn();
   services.network.subscribe(listener);
@@ -54,6 +81,14 @@ test('a repeated network state notifies once', () => {
 
   expect(services.network.isOnline()).toBe(false);
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('a transport of unknown type that reaches the internet is online', () => {
+  const [[emitNetworkState]] = addNetworkStateListener.mock.calls;
+
+  emitNetworkState({ isConnected: false, isInternetReachable: true, type: 'UNKNOWN' });
+
+  expect(services.network.isOnline()).toBe(true);
 });
 
 test('a return to the foreground reads the network state again', async () => {

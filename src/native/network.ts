@@ -7,7 +7,9 @@ import type { NetworkService } from '@/shared/services/network';
 export function createNetwork(): NetworkService {
   // Online until the system reports otherwise, so that an unknown state blocks no request.
   const store = createStore(() => true);
-  const applyState = (state: NetworkState) => store.setState(state.isConnected !== false);
+  // Android reports a transport that expo-network does not list, such as USB, as not connected.
+  const applyState = ({ isConnected, isInternetReachable }: NetworkState) =>
+    store.setState(isConnected !== false || isInternetReachable === true);
   const refreshState = () => void getNetworkStateAsync().then(applyState, () => undefined);
 
   addNetworkStateListener(applyState);

@@ -1,5 +1,6 @@
 import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { createSpeech } from './speech';
 
@@ -51,4 +52,14 @@ test('the late event of a stopped utterance is ignored', async () => {
   getLastOptions().onStopped();
 
   expect(onEnd).not.toHaveBeenCalled();
+});
+
+test('Android stops an utterance again if its engine starts it after the stop', async () => {
+  const { sound } = startSpeech('Bom dia');
+  await flushPromises();
+  sound.stop();
+
+  getLastOptions().onStart();
+
+  expect(Speech.stop).toHaveBeenCalledTimes(Platform.OS === 'android' ? 2 : 1);
 });

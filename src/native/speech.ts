@@ -30,6 +30,10 @@ function speak({ text, language, rate, onWord, onEnd }: SpeakOptions): Sound {
     Speech.speak(text.slice(startIndex, endIndex), {
       language,
       rate: toPlatformRate(rate),
+      // Android holds an utterance back while its engine starts, and `stop` does not remove it.
+      onStart: () => {
+        if (!isActive && Platform.OS === 'android') void Speech.stop();
+      },
       onBoundary: ({ charIndex }: { charIndex: number }) => {
         if (isActive) onWord(startIndex + charIndex);
       },

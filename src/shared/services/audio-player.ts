@@ -1,4 +1,4 @@
-/** Why a sound ended by itself. `interrupted` is a system pause, such as unplugged headphones. */
+/** Why a sound ended by itself. `interrupted` is a system pause, such as for a phone call. */
 export type SoundEndReason = 'finished' | 'interrupted' | 'failed';
 
 /** A sound in progress. No callback fires after `stop` or `onEnd`. */

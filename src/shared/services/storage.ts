@@ -9,6 +9,6 @@ export interface KeyValueStore {
 export interface StorageService {
   /** Opens or creates the store `id`. `encryptionKey` has at most 32 bytes. */
   openStore(id: string, encryptionKey?: string): KeyValueStore;
-  /** Deletes the store `id`. Its open handles must not be used afterwards. */
+  /** Erases the data of the store `id`. Its open handles must not be used afterwards. */
   deleteStore(id: string): void;
 }
