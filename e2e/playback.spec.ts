@@ -1,4 +1,4 @@
-import { createUser, expect, makeFriends, sendVoice, test } from './support';
+import { createGroup, createUser, expect, makeFriends, sendVoice, test } from './support';
 import { getButton } from './support/controls';
 import { dragPointer } from './support/gestures';
 import { openConversation } from './support/messages';
@@ -88,4 +88,32 @@ test('a played message resumes offline', async ({ openApp }) => {
 
   expect(await readPosition(page)).toBeGreaterThanOrEqual(pausedPosition);
   await expect.poll(() => readPosition(page)).toBeGreaterThan(pausedPosition);
+});
+
+test('the mini player follows into Search and leads back', async ({ openApp }) => {
+  const page = await openChatWithVoices(openApp, [LONG_SPEECH]);
+  await getButton(page, 'Play voice message').click();
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('button', { name: /^Search/ }).click();
+  await expect(getButton(page, 'Back')).toBeVisible();
+  await getButton(page, 'Pause').click();
+  await page.getByRole('button', { name: /Show the message from Lucía/ }).click();
+
+  await expect(getSlider(page)).toBeVisible();
+});
+
+test("the mini player on a group's settings leads back to the open group", async ({ openApp }) => {
+  const [mira, lucia] = await createUsers('Mira Kova', 'Lucía Ortega');
+  await sendVoice(lucia, await createGroup(mira, 'Cousins', [lucia]), LONG_SPEECH);
+  const page = await openConversation(await openApp(mira), 'Cousins');
+  await getButton(page, 'Play voice message').click();
+
+  await page.getByRole('button', { name: /Cousins/ }).click();
+  await getButton(page, 'Pause').click();
+  await page.getByRole('button', { name: /Show the message from Lucía/ }).click();
+  await expect(getSlider(page)).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('tab', { name: /Chats/ })).toBeVisible();
 });

@@ -9,7 +9,7 @@ import type { StackParamList } from '@/shared/navigation';
 import type { Account } from '@/shared/session';
 
 import { buildProfile, buildUser, CONVERSATION_ID, OWN_ID } from './builders';
-import { createFakeAudioPlayer, createFakeSpeech } from './fake-audio-services';
+import { createFakeAudioPlayer, createFakeFiles, createFakeSpeech } from './fake-audio-services';
 import { FakeServer } from './fake-server';
 import { renderWithProviders } from './render';
 import { createTestAccount, type Routes } from './test-account';
@@ -55,11 +55,12 @@ export async function renderConversation(
   Object.assign(socket.handlers, server.socketHandlers);
   server.onEvent = ({ name, payload }) => socket.receive(name, payload);
   const audioPlayer = createFakeAudioPlayer();
+  const files = createFakeFiles();
   const speech = createFakeSpeech();
 
   renderWithProviders(<SignedInProviders>{null}</SignedInProviders>, {
     account,
-    services: { audioPlayer, speech },
+    services: { audioPlayer, files, speech },
   });
   await waitUntilLoaded(account);
   await beforeOpen?.({ ...context, server });
@@ -77,7 +78,7 @@ export async function renderConversation(
     </SignedInProviders>,
   );
   await waitUntilLoaded(account);
-  return { ...context, server, audioPlayer, speech };
+  return { ...context, server, audioPlayer, files, speech };
 }
 
 /** Reports the rows of the given sequences as visible, since Jest lays nothing out. */

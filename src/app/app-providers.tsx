@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createI18n } from '@/i18n';
+import { ReducedMotionProvider } from '@/shared/lib/reduced-motion';
 import { DateFormatterProvider } from '@/shared/lib/use-date-formatter';
 import { ServicesProvider, type Services } from '@/shared/services';
 import { ThemeProvider } from '@/shared/theme';
@@ -23,7 +24,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
             <I18nextProvider i18n={i18n}>
               <DateFormatterProvider>
                 <ThemeProvider>
-                  <ToastProvider>{children}</ToastProvider>
+                  <ReducedMotionProvider>
+                    <ToastProvider>{children}</ToastProvider>
+                  </ReducedMotionProvider>
                 </ThemeProvider>
               </DateFormatterProvider>
             </I18nextProvider>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CallBarLayout, CallsProvider } from '@/features/calls';
-import { ConversationsProvider } from '@/features/conversations';
+import { AudioCleanup, ConversationsProvider } from '@/features/conversations';
 import { useEditionUpdates } from '@/features/editions';
 import { usePeopleUpdates } from '@/features/friends';
 import { MessagesProvider } from '@/features/messages';
@@ -26,6 +26,7 @@ export function SignedInProviders({ children }: { children: ReactNode }) {
       <ConversationsProvider>
         <OutboxProvider>
           <PlaybackProvider>
+            <AudioCleanup />
             <RecorderProvider>
               <CallsProvider>
                 <CallBarLayout>{children}</CallBarLayout>

@@ -5,19 +5,19 @@ import { ChatsPage } from '@/pages/chats/chats-page';
 import { EditionsPage } from '@/pages/editions/editions-page';
 import { PeoplePage } from '@/pages/people/people-page';
 import { SettingsPage } from '@/pages/settings/settings-page';
-import type { PageProps, TabParamList } from '@/shared/navigation';
+import type { TabParamList } from '@/shared/navigation';
 
 import { TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-export function Tabs({ navigation }: PageProps<'Tabs'>) {
+export function Tabs() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
         <>
-          <MiniPlayer onOpen={(location) => navigation.navigate('Conversation', location)} />
+          <MiniPlayer />
           <TabBar {...props} />
         </>
       )}

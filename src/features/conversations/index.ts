@@ -21,6 +21,7 @@ export { useUserName } from './hooks/use-user-name';
 export type { Conversation } from './lib/conversation';
 export { MAX_GROUP_SIZE } from './lib/group';
 export type { MessagePreview } from './lib/preview';
+export { AudioCleanup } from './ui/audio-cleanup';
 export { ConversationAvatar } from './ui/conversation-avatar';
 export { GroupNameField } from './ui/group-name-field';
 export { LeaveDialog } from './ui/leave-dialog';

@@ -83,10 +83,7 @@ export function ConversationHeader({ conversation, onSummarize }: ConversationHe
           </PressableScale>
         </View>
       </BackHeader>
-      <MiniPlayer
-        openConversationId={conversationId}
-        onOpen={(location) => navigation.navigate('Conversation', location)}
-      />
+      <MiniPlayer openConversationId={conversationId} />
       <ConversationMenu
         conversation={conversation}
         title={title}

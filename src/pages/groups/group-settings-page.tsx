@@ -12,6 +12,7 @@ import {
   useConversationPreferences,
   type Conversation,
 } from '@/features/conversations';
+import { MiniPlayer } from '@/features/playback';
 import type { PageProps } from '@/shared/navigation';
 import { useAccount, useConnectionStatus } from '@/shared/session';
 import {
@@ -96,6 +97,7 @@ export function GroupSettingsPage({ navigation, route }: PageProps<'GroupSetting
   return (
     <Screen>
       <BackHeader title={t('group.settings')} />
+      <MiniPlayer />
       <OfflineBanner visible={isOffline && Boolean(group)} />
       <ScrollContent>
         {group ? (

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ConversationsProvider } from '@/features/conversations';
 import { MessagesProvider } from '@/features/messages';
+import { PlaybackProvider } from '@/features/playback';
 import { ApiError } from '@/shared/api';
 import { buildUser } from '@test/builders';
 import { renderWithProviders } from '@test/render';
@@ -28,9 +29,11 @@ function renderNewGroup(routes = {}) {
   renderWithProviders(
     <MessagesProvider>
       <ConversationsProvider>
-        <Stack.Navigator>
-          <Stack.Screen name="NewGroup" component={NewGroupPage} />
-        </Stack.Navigator>
+        <PlaybackProvider>
+          <Stack.Navigator>
+            <Stack.Screen name="NewGroup" component={NewGroupPage} />
+          </Stack.Navigator>
+        </PlaybackProvider>
       </ConversationsProvider>
     </MessagesProvider>,
     { account },

@@ -9,6 +9,7 @@ import {
   useGroupNameForm,
 } from '@/features/conversations';
 import { filterPeople, useFriends } from '@/features/friends';
+import { MiniPlayer } from '@/features/playback';
 import type { PageProps } from '@/shared/navigation';
 import {
   Avatar,
@@ -57,6 +58,7 @@ export function NewGroupPage({ navigation }: PageProps<'NewGroup'>) {
     return (
       <Screen>
         <BackHeader title={t('chats.newGroup')} />
+        <MiniPlayer />
         <ScrollContent>
           <EmptyState
             title={t('group.noFriendsTitle')}
@@ -72,6 +74,7 @@ export function NewGroupPage({ navigation }: PageProps<'NewGroup'>) {
   return (
     <Screen>
       <BackHeader title={t('chats.newGroup')} />
+      <MiniPlayer />
       <CardList
         data={filterPeople(friends, searchText)}
         keyExtractor={({ id }) => id}

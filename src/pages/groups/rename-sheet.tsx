@@ -6,15 +6,15 @@ import {
   useRenameGroup,
   type Conversation,
 } from '@/features/conversations';
-import { Button, ErrorText, Sheet } from '@/shared/ui';
+import { Button, ErrorText, Sheet, useSheetDiscardGuard } from '@/shared/ui';
 
 type RenameSheetProps = { group: Conversation; onClose: () => void };
 
-// The form's state lives inside the sheet's portal, so that the input updates synchronously.
-function RenameForm({ group, onClose }: RenameSheetProps) {
-  const { t } = useTranslation();
+export function RenameSheet({ group, onClose }: RenameSheetProps) {
+  const { t } = useTranslation(['conversations', 'common']);
   const rename = useRenameGroup();
-  const { control, handleSubmit } = useGroupNameForm(group.name ?? '');
+  const { control, handleSubmit, formState } = useGroupNameForm(group.name ?? '');
+  const sheetProps = useSheetDiscardGuard(formState.isDirty, onClose);
 
   const saveName = handleSubmit(({ name }) => {
     if (name === group.name) onClose();
@@ -22,19 +22,10 @@ function RenameForm({ group, onClose }: RenameSheetProps) {
   });
 
   return (
-    <>
+    <Sheet {...sheetProps} title={t('group.rename')}>
       <GroupNameField control={control} autoFocus onSubmitEditing={() => saveName()} />
       <ErrorText error={rename.error} />
-      <Button label={t('save')} loading={rename.isPending} onPress={() => saveName()} />
-    </>
-  );
-}
-
-export function RenameSheet(props: RenameSheetProps) {
-  const { t } = useTranslation('conversations');
-  return (
-    <Sheet visible title={t('group.rename')} onClose={props.onClose}>
-      <RenameForm {...props} />
+      <Button label={t('common:save')} loading={rename.isPending} onPress={() => saveName()} />
     </Sheet>
   );
 }

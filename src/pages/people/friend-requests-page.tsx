@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RequestRow, useFriendRequests, type FriendRequest } from '@/features/friends';
+import { MiniPlayer } from '@/features/playback';
 import type { PageProps } from '@/shared/navigation';
 import { useConnectionStatus } from '@/shared/session';
 import {
@@ -36,6 +37,7 @@ export function FriendRequestsPage({ navigation }: PageProps<'FriendRequests'>) 
   return (
     <Screen>
       <BackHeader title={t('requests.title')} />
+      <MiniPlayer />
       <OfflineBanner visible={isOffline && requests !== undefined} />
       <CardList
         data={buildListItems(requests ?? [])}

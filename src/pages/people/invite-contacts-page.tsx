@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useContacts, useShareInvitation } from '@/features/friends';
+import { MiniPlayer } from '@/features/playback';
 import { BackHeader, EmptyState, QueryPlaceholder, Row, Screen, ScrollContent } from '@/shared/ui';
 
 import { ContactList } from './contact-list';
@@ -35,6 +36,7 @@ export function InviteContactsPage() {
   return (
     <Screen>
       <BackHeader title={t('invite.title')} />
+      <MiniPlayer />
       {addressBook?.permission === 'granted' ? (
         <ContactList contacts={addressBook.contacts} header={shareLinkRow} />
       ) : (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MiniPlayer } from '@/features/playback';
 import { MAX_QUERY_LENGTH } from '@/features/search';
 import { useDebouncedValue } from '@/shared/lib/use-debounced-value';
 import { BackHeader, Screen, SearchField } from '@/shared/ui';
@@ -25,6 +26,8 @@ export function SearchPage() {
         />
       </BackHeader>
       <SearchResults query={query} />
+      {/* Below the list, so that playing a result does not move it. */}
+      <MiniPlayer />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MiniPlayer } from '@/features/playback';
 import { ProfileFields, useProfile, useProfileForm, type Profile } from '@/features/profile';
 import { useAppNavigation } from '@/shared/navigation';
 import {
@@ -19,6 +20,7 @@ export function EditProfilePage() {
   return (
     <Screen>
       <BackHeader title={t('editTitle')} />
+      <MiniPlayer />
       {query.data ? (
         <EditProfileForm profile={query.data} />
       ) : (

@@ -5,6 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
+import { MiniPlayer } from '@/features/playback';
 import { useProfile } from '@/features/profile';
 import {
   BackHeader,
@@ -32,6 +33,7 @@ export function NotificationSettingsPage() {
   return (
     <Screen>
       <BackHeader title={t('notifications.title')} />
+      <MiniPlayer />
       <ScrollContent>
         <SectionHeader title={t('notifications.section')} />
         {profile ? (

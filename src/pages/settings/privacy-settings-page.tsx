@@ -2,6 +2,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 
 import { BlockedPeopleList } from '@/features/moderation';
+import { MiniPlayer } from '@/features/playback';
 import { ProcessingNote, useProfile } from '@/features/profile';
 import { BackHeader, QueryPlaceholder, Screen, ScrollContent, SectionHeader } from '@/shared/ui';
 
@@ -14,6 +15,7 @@ export function PrivacySettingsPage() {
   return (
     <Screen>
       <BackHeader title={t('privacy.title')} />
+      <MiniPlayer />
       <ScrollContent>
         {query.data ? (
           <SettingToggle

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
@@ -39,6 +40,8 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A modal is drawn above the navigator, and would cover a screen such as an incoming call.
+  const isPageFocused = useIsFocused();
 
   function requestCancel() {
     if (!loading) onCancel();
@@ -46,7 +49,7 @@ export function ConfirmDialog({
 
   return (
     <Modal
-      visible={visible}
+      visible={visible && isPageFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

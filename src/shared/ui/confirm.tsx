@@ -1,4 +1,12 @@
-import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+} from 'react';
 
 import { useRequiredContext } from '@/shared/lib/required-context';
 
@@ -15,6 +23,7 @@ type ConfirmRequest = { options: ConfirmOptions; resolve: (isConfirmed: boolean)
 const ConfirmContext = createContext<Confirm | null>(null);
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
+  const navigation = useNavigation();
   // The request outlives `isVisible`, so that the dialog keeps its text while it fades out.
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const [isVisible, setIsVisible] = useState(false);
@@ -32,6 +41,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     setIsVisible(false);
     request?.resolve(isConfirmed);
   }
+
+  // This dialog belongs to no screen, so a navigation, such as to an incoming call, cancels it.
+  const cancelRequest = useEffectEvent(() => resolveRequest(false));
+  useEffect(() => {
+    if (isVisible) return navigation.addListener('state', () => cancelRequest());
+  }, [isVisible, navigation]);
 
   return (
     <ConfirmContext value={confirm}>

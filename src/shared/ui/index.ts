@@ -34,6 +34,6 @@ export { Tag } from './tag';
 export { Text, type TextProps } from './text';
 export { ToastProvider, useToast } from './toast';
 export { ToggleRow } from './toggle-row';
-export { useConfirmDiscard, useDiscardGuard } from './use-discard-guard';
+export { useDiscardGuard, useSheetDiscardGuard } from './use-discard-guard';
 export { useErrorToast } from './use-error-toast';
 export { Wordmark } from './wordmark';

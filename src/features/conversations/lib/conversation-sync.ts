@@ -1,7 +1,7 @@
 import { queryOptions, replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Message, MessageSync } from '@/features/messages';
-import { combineCleanups } from '@/shared/lib/listener-set';
+import { combineCleanups, ListenerSet } from '@/shared/lib/listener-set';
 import { TaskRunner } from '@/shared/lib/task-runner';
 import type { Account } from '@/shared/session';
 
@@ -32,6 +32,10 @@ export class ConversationSync {
   /** Counts each conversation's events, to detect those that arrive during a request. */
   private readonly eventCounts = new Map<string, { all: number; unversioned: number }>();
   private readonly removedIds = new Set<string>();
+  private readonly removalListeners = new ListenerSet<[conversationId: string]>();
+
+  /** Notifies when the account left or was removed, whether an event or a catch-up revealed it. */
+  readonly onRemoval = this.removalListeners.add;
 
   constructor(
     private readonly account: Account,
@@ -112,6 +116,7 @@ export class ConversationSync {
     this.removedIds.add(conversationId);
     this.cache.set(conversationId, null);
     this.messages.clearConversation(conversationId);
+    this.removalListeners.emit(conversationId);
   }
 
   /** Takes effect at once, and reaches the server when there is a connection. */
@@ -214,8 +219,8 @@ export class ConversationSync {
       if (current) merged.set(id, current);
       this.refreshes.schedule(id);
     }
-    // A conversation with cached messages that the list lacks is either hidden or inaccessible.
-    for (const id of this.messages.timelines.getConversationIds()) {
+    // A cached conversation that the list lacks is either hidden or inaccessible.
+    for (const id of new Set([...cached.keys(), ...this.messages.timelines.getConversationIds()])) {
       if (!merged.has(id)) this.refreshes.schedule(id);
     }
     return sortConversations([...merged.values()]);

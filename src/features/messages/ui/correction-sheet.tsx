@@ -1,19 +1,16 @@
-import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { typography } from '@/shared/theme';
-import { Button, ErrorText, Sheet, TextField, useConfirmDiscard } from '@/shared/ui';
+import { Button, ErrorText, Sheet, TextField, useSheetDiscardGuard } from '@/shared/ui';
 
 import { useCorrectTranscript } from '../hooks/use-message-mutations';
 import type { Message } from '../lib/message';
 
 export function CorrectionSheet({ message, onClose }: { message: Message; onClose: () => void }) {
   const { t } = useTranslation(['messages', 'common']);
-  const confirmDiscard = useConfirmDiscard();
   const correction = useCorrectTranscript();
-  const [isVisible, setIsVisible] = useState(true);
   const {
     control,
     handleSubmit,
@@ -22,22 +19,10 @@ export function CorrectionSheet({ message, onClose }: { message: Message; onClos
   const saveTranscript = handleSubmit(({ transcript }) =>
     correction.mutate({ message, transcript }, { onSuccess: onClose }),
   );
-
-  /** A swipe has already dismissed the sheet, so keeping the changes presents it again. */
-  async function closeSheet() {
-    if (!isDirty) return onClose();
-    setIsVisible(false);
-    if (await confirmDiscard()) onClose();
-    else setIsVisible(true);
-  }
+  const sheetProps = useSheetDiscardGuard(isDirty, onClose);
 
   return (
-    <Sheet
-      visible={isVisible}
-      title={t('actions.correct')}
-      subtitle={t('correction.subtitle')}
-      onClose={closeSheet}
-    >
+    <Sheet {...sheetProps} title={t('actions.correct')} subtitle={t('correction.subtitle')}>
       <Controller
         name="transcript"
         control={control}

@@ -14,6 +14,7 @@ import {
   Sheet,
   TextField,
   ToggleRow,
+  useSheetDiscardGuard,
   useToast,
 } from '@/shared/ui';
 
@@ -29,86 +30,88 @@ type ReportSheetProps = { target: ReportTarget | null; onClose: () => void };
 
 /** Closed while `target` is null. */
 export function ReportSheet({ target, onClose }: ReportSheetProps) {
-  const { t } = useTranslation('safety');
-  if (!target) return null;
-  const name = target.user.displayName;
-  return (
-    <Sheet
-      visible
-      title={target.messageId ? t('report.messageTitle') : t('report.personTitle', { name })}
-      subtitle={t('report.subtitle', { name })}
-      onClose={onClose}
-    >
-      <ReportForm target={target} onSent={onClose} />
-    </Sheet>
-  );
+  return target && <OpenReportSheet target={target} onClose={onClose} />;
 }
 
 /** Asks for the reason, then for the details, so that each step fits a small phone. */
-function ReportForm({ target, onSent }: { target: ReportTarget; onSent: () => void }) {
+function OpenReportSheet({ target, onClose }: ReportSheetProps & { target: ReportTarget }) {
   const { t } = useTranslation('safety');
   const showToast = useToast();
   const isBlocked = useBlockedIds().has(target.user.id);
   const report = useReport(target);
   const [reason, setReason] = useState<Reason | null>(null);
-  const { control, handleSubmit } = useForm({ defaultValues: { comment: '', alsoBlock: false } });
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { comment: '', alsoBlock: false },
+  });
+  const name = target.user.displayName;
+  const sheetProps = {
+    ...useSheetDiscardGuard(Boolean(formState.dirtyFields.comment), onClose),
+    title: target.messageId ? t('report.messageTitle') : t('report.personTitle', { name }),
+    subtitle: t('report.subtitle', { name }),
+  };
 
   if (!reason) {
-    return REASONS.map((value) => (
-      <Row key={value} title={t(`report.reasons.${value}`)} onPress={() => setReason(value)} />
-    ));
+    return (
+      <Sheet {...sheetProps}>
+        {REASONS.map((value) => (
+          <Row key={value} title={t(`report.reasons.${value}`)} onPress={() => setReason(value)} />
+        ))}
+      </Sheet>
+    );
   }
 
   function handleSent() {
-    onSent();
+    onClose();
     showToast(t('report.done'));
   }
 
   return (
-    <View style={styles.form}>
-      <SelectField
-        label={t('report.reason')}
-        value={t(`report.reasons.${reason}`)}
-        onPress={() => setReason(null)}
-      />
-      <Controller
-        control={control}
-        name="comment"
-        render={({ field }) => (
-          <TextField
-            label={t('report.comment')}
-            placeholder={t('report.commentPlaceholder')}
-            multiline
-            maxLength={MAX_COMMENT_LENGTH}
-            value={field.value}
-            onChangeText={field.onChange}
-            style={styles.comment}
-          />
-        )}
-      />
-      {!isBlocked && (
+    <Sheet {...sheetProps}>
+      <View style={styles.form}>
+        <SelectField
+          label={t('report.reason')}
+          value={t(`report.reasons.${reason}`)}
+          onPress={() => setReason(null)}
+        />
         <Controller
           control={control}
-          name="alsoBlock"
+          name="comment"
           render={({ field }) => (
-            <ToggleRow
-              icon={Ban}
-              title={t('report.alsoBlock', { name: target.user.displayName })}
+            <TextField
+              label={t('report.comment')}
+              placeholder={t('report.commentPlaceholder')}
+              multiline
+              maxLength={MAX_COMMENT_LENGTH}
               value={field.value}
-              onValueChange={field.onChange}
+              onChangeText={field.onChange}
+              style={styles.comment}
             />
           )}
         />
-      )}
-      <ErrorText error={report.error} />
-      <Button
-        label={t('report.send')}
-        loading={report.isPending}
-        onPress={handleSubmit((values) =>
-          report.mutate({ ...values, reason }, { onSuccess: handleSent }),
+        {!isBlocked && (
+          <Controller
+            control={control}
+            name="alsoBlock"
+            render={({ field }) => (
+              <ToggleRow
+                icon={Ban}
+                title={t('report.alsoBlock', { name })}
+                value={field.value}
+                onValueChange={field.onChange}
+              />
+            )}
+          />
         )}
-      />
-    </View>
+        <ErrorText error={report.error} />
+        <Button
+          label={t('report.send')}
+          loading={report.isPending}
+          onPress={handleSubmit((values) =>
+            report.mutate({ ...values, reason }, { onSuccess: handleSent }),
+          )}
+        />
+      </View>
+    </Sheet>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { getCacheKey } from '../lib/audio-cache';
 import type { PlaybackStatus } from '../lib/playback';
 import type { Track } from '../lib/track';
 import { usePlayback, usePlaybackContext } from './playback-context';
@@ -15,15 +16,16 @@ export function useIsHeard(trackId: string): boolean {
 }
 
 /** Downloads the track while it is on screen, so that it starts at once and plays offline. */
-export function usePrefetch({ id, source }: Track, isEnabled: boolean): void {
+export function usePrefetch({ id, source, location }: Track, isEnabled: boolean): void {
   const { cache } = usePlaybackContext();
+  const cacheKey = getCacheKey(id, location?.conversationId);
   const audioUrl = isEnabled && source.kind === 'remote' ? source.audioUrl : null;
   useEffect(() => {
     if (audioUrl === null) return;
     const controller = new AbortController();
-    cache.prefetch(id, audioUrl, controller.signal);
+    cache.prefetch(cacheKey, audioUrl, controller.signal);
     return () => controller.abort();
-  }, [cache, id, audioUrl]);
+  }, [cache, cacheKey, audioUrl]);
 }
 
 /** The position in whole seconds, so that the caller renders once a second. */

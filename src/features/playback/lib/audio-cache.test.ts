@@ -1,6 +1,6 @@
 import { createFakeFiles } from '@test/fake-audio-services';
 
-import { AudioCache } from './audio-cache';
+import { AudioCache, getCacheKey } from './audio-cache';
 
 const source = { kind: 'remote', audioUrl: '/audio' };
 const flushPromises = () => new Promise(setImmediate);
@@ -60,4 +60,14 @@ test('a prefetch is skipped once its row has left the screen', async () => {
   await flushPromises();
 
   expect(await listNames()).toEqual(['b.m4a']);
+});
+
+test("removing a conversation keeps the other conversations' files", async () => {
+  const { cache, listNames } = createCache();
+  await cache.getUri(getCacheKey('a', 'family'), source);
+  await cache.getUri(getCacheKey('b', 'work'), source);
+
+  await cache.removeConversation('family');
+
+  expect(await listNames()).toEqual(['work.b.m4a']);
 });

@@ -12,9 +12,14 @@ export type AudioCacheOptions = {
   maxBytes?: number;
 };
 
+/** A message's key starts with its conversation's id, so that a conversation can be erased. */
+export function getCacheKey(trackId: string, conversationId?: string): string {
+  return conversationId ? `${conversationId}.${trackId}` : trackId;
+}
+
 // iOS chooses the decoder by the file extension.
-const getRemoteFileName = (trackId: string): string => `${trackId}.m4a`;
-const getGeneratedFileName = (trackId: string): string => `${trackId}.wav`;
+const getRemoteFileName = (cacheKey: string): string => `${cacheKey}.m4a`;
+const getGeneratedFileName = (cacheKey: string): string => `${cacheKey}.wav`;
 
 /** Resolves a track's source to a local file, which also plays offline from then on. */
 export class AudioCache {
@@ -26,23 +31,33 @@ export class AudioCache {
     this.directory = options.files.openDirectory(options.accountId, 'cache');
   }
 
-  async getUri(trackId: string, source: FileSource): Promise<string> {
-    const uri = await this.findUri(trackId, source);
-    if (uri === null) throw new Error(`The audio file of track ${trackId} does not exist`);
+  async getUri(cacheKey: string, source: FileSource): Promise<string> {
+    const uri = await this.findUri(cacheKey, source);
+    if (uri === null) throw new Error(`The audio file for cacheKey ${cacheKey} does not exist`);
     return uri;
   }
 
   /** Downloads one file at a time. A failure is reported when the user plays the track. */
-  prefetch(trackId: string, audioUrl: string, signal: AbortSignal): void {
+  prefetch(cacheKey: string, audioUrl: string, signal: AbortSignal): void {
     this.lastPrefetch = this.lastPrefetch
-      .then(() => (signal.aborted ? null : this.findUri(trackId, { kind: 'remote', audioUrl })))
+      .then(() => (signal.aborted ? null : this.findUri(cacheKey, { kind: 'remote', audioUrl })))
       .catch(() => null);
   }
 
-  async remove(trackId: string): Promise<void> {
-    for (const fileName of [getRemoteFileName(trackId), getGeneratedFileName(trackId)]) {
+  async remove(cacheKey: string): Promise<void> {
+    for (const fileName of [getRemoteFileName(cacheKey), getGeneratedFileName(cacheKey)]) {
       this.pendingLoads.delete(fileName);
       await this.directory.remove(fileName);
+    }
+  }
+
+  async removeConversation(conversationId: string): Promise<void> {
+    const isInConversation = (fileName: string) => fileName.startsWith(`${conversationId}.`);
+    for (const fileName of this.pendingLoads.keys()) {
+      if (isInConversation(fileName)) this.pendingLoads.delete(fileName);
+    }
+    for (const { name } of await this.directory.list()) {
+      if (isInConversation(name)) await this.directory.remove(name);
     }
   }
 
@@ -51,15 +66,15 @@ export class AudioCache {
     this.pendingLoads.clear();
   }
 
-  private findUri(trackId: string, source: FileSource): Promise<string | null> {
+  private findUri(cacheKey: string, source: FileSource): Promise<string | null> {
     const { accountId, files, download } = this.options;
     switch (source.kind) {
       case 'file':
         return files.openDirectory(accountId, source.directoryName).getUri(source.fileName);
       case 'remote':
-        return this.loadFile(getRemoteFileName(trackId), () => download(source.audioUrl));
+        return this.loadFile(getRemoteFileName(cacheKey), () => download(source.audioUrl));
       case 'generated':
-        return this.loadFile(getGeneratedFileName(trackId), source.createWav);
+        return this.loadFile(getGeneratedFileName(cacheKey), source.createWav);
     }
   }
 

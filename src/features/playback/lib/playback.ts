@@ -9,7 +9,8 @@ import type { SpeechService } from '@/shared/services/speech';
 import type { KeyValueStore } from '@/shared/services/storage';
 import { readJson, writeJson } from '@/shared/storage';
 
-import type { AudioCache } from './audio-cache';
+import { type AudioCache, getCacheKey } from './audio-cache';
+import { PositionStore } from './position-store';
 import { playSpeech } from './speech-sound';
 import { getDurationMs, type GetNextTrack, getReadAloudId, type Track } from './track';
 
@@ -26,8 +27,6 @@ export class PlaybackSuspendedError extends Error {}
 
 const RATES = [1, 1.5, 2];
 const RATE_KEY = 'playback.rate';
-/** A stored position, also 0, means that the message has been heard. */
-const getPositionKey = (trackId: string): string => `playback.position.${trackId}`;
 
 /** The app's one player. Starting any sound pauses the previous one at its position. */
 export class Playback {
@@ -40,6 +39,7 @@ export class Playback {
   readonly subscribeToPosition = this.positionListeners.add;
   readonly onError = this.errorListeners.add;
 
+  private readonly positions: PositionStore;
   private track: Track | null = null;
   private status: PlaybackStatus = 'idle';
   private positionMs = 0;
@@ -51,6 +51,7 @@ export class Playback {
   private suspensionCount = 0;
 
   constructor(private readonly options: PlaybackOptions) {
+    this.positions = new PositionStore(options.storage);
     this.rate = readJson<number>(options.storage, RATE_KEY) ?? 1;
   }
 
@@ -63,11 +64,11 @@ export class Playback {
 
   getPositionMs(trackId: string): number {
     if (trackId === this.track?.id) return this.positionMs;
-    return readJson<number>(this.options.storage, getPositionKey(trackId)) ?? 0;
+    return this.positions.get(trackId) ?? 0;
   }
 
   isHeard(trackId: string): boolean {
-    return this.options.storage.getString(getPositionKey(trackId)) !== undefined;
+    return this.positions.get(trackId) !== undefined;
   }
 
   isSuspended(): boolean {
@@ -137,16 +138,17 @@ export class Playback {
   }
 
   /** Stops a deleted track, or the reading of its text, and removes what is stored of it. */
-  removeTrack(trackId: string): void {
+  removeTrack(trackId: string, conversationId?: string): void {
     if (this.track?.id === trackId || this.track?.id === getReadAloudId(trackId)) this.stop();
-    this.options.storage.remove(getPositionKey(trackId));
+    this.positions.remove(trackId);
     // A file that cannot be removed now is evicted later.
-    this.options.cache.remove(trackId).catch(() => undefined);
+    this.options.cache.remove(getCacheKey(trackId, conversationId)).catch(() => undefined);
   }
 
-  /** Stops the track if it belongs to a conversation that the account may no longer read. */
-  stopConversation(conversationId: string): void {
+  /** Stops and erases the audio of a conversation that the account may no longer read. */
+  removeConversation(conversationId: string): void {
     if (this.track?.location?.conversationId === conversationId) this.stop();
+    this.options.cache.removeConversation(conversationId).catch(() => undefined);
   }
 
   private isActive(): boolean {
@@ -184,7 +186,10 @@ export class Playback {
         this.sound = playSpeech(speech, { ...getSoundOptions(), ...source, durationMs });
       } else {
         this.setStatus('loading');
-        const uri = await cache.getUri(track.id, source);
+        const uri = await cache.getUri(
+          getCacheKey(track.id, track.location?.conversationId),
+          source,
+        );
         if (generation !== this.generation) return;
         this.sound = audioPlayer.play({ ...getSoundOptions(), uri });
       }
@@ -202,7 +207,7 @@ export class Playback {
       this.pause();
     } else if (reason === 'failed') {
       // The cached file may be corrupt, so the next attempt downloads it again.
-      this.removeTrack(track.id);
+      this.removeTrack(track.id, track.location?.conversationId);
       this.errorListeners.emit(new Error(`The player failed on track ${track.id}`));
     } else {
       this.positionMs = 0;
@@ -222,7 +227,7 @@ export class Playback {
 
   private savePosition(): void {
     if (!this.track || this.track.purpose) return;
-    writeJson(this.options.storage, getPositionKey(this.track.id), Math.round(this.positionMs));
+    this.positions.set(this.track.id, this.positionMs);
   }
 
   private setStatus(status: PlaybackStatus): void {

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated';
 
+import { useAppNavigation } from '@/shared/navigation';
 import { createThemedStyles, radii, sizes, spacing } from '@/shared/theme';
 import { IconButton, PressableScale, Text } from '@/shared/ui';
 
 import { usePlayback } from '../hooks/playback-context';
 import { useTrackProgress } from '../hooks/use-track-progress';
 import { useTrackStatus } from '../hooks/use-track-state';
-import type { Track, TrackLocation } from '../lib/track';
+import type { Track } from '../lib/track';
 import { PlayButton } from './play-button';
 import { PlayingIndicator } from './playing-indicator';
 import { RemainingTime } from './remaining-time';
@@ -19,21 +20,21 @@ import { SpeedButton } from './speed-button';
 type MiniPlayerProps = {
   /** The conversation on screen, whose bubbles control their own tracks. */
   openConversationId?: string;
-  onOpen: (location: TrackLocation) => void;
 };
 
 /** Controls the selected track outside its conversation. Renders nothing while there is none. */
-export function MiniPlayer({ openConversationId, onOpen }: MiniPlayerProps) {
+export function MiniPlayer({ openConversationId }: MiniPlayerProps) {
   const playback = usePlayback();
   const track = useSyncExternalStore(playback.subscribe, playback.getTrack);
   if (!track || track.purpose === 'preview') return null;
   if (track.location && track.location.conversationId === openConversationId) return null;
-  return <MiniPlayerBar track={track} onOpen={onOpen} />;
+  return <MiniPlayerBar track={track} />;
 }
 
-function MiniPlayerBar({ track, onOpen }: MiniPlayerProps & { track: Track }) {
+function MiniPlayerBar({ track }: { track: Track }) {
   const { t } = useTranslation('playback');
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const playback = usePlayback();
   const status = useTrackStatus(track.id);
   const progress = useTrackProgress(track);
@@ -53,7 +54,7 @@ function MiniPlayerBar({ track, onOpen }: MiniPlayerProps & { track: Track }) {
         dimmed={false}
         pressedScale={0.98}
         style={styles.summary}
-        onPress={() => location && onOpen(location)}
+        onPress={() => location && navigation.navigate('Conversation', location, { pop: true })}
       >
         <View style={styles.row}>
           <Text variant="secondary" weight="bold" numberOfLines={1} style={styles.title}>

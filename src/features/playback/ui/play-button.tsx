@@ -2,8 +2,9 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useIsMotionReduced } from '@/shared/lib/reduced-motion';
 import { createThemedStyles, radii, useTheme } from '@/shared/theme';
 import { IconButton } from '@/shared/ui';
 
@@ -44,7 +45,7 @@ export function PlayButton({ status, onPress, label }: PlayButtonProps) {
 function LevelRing() {
   const styles = useStyles();
   const level = useAudioLevel();
-  const maxGrowth = useReducedMotion() ? 0 : 0.28;
+  const maxGrowth = useIsMotionReduced() ? 0 : 0.28;
   const ringStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 + level.get() * maxGrowth }],
   }));

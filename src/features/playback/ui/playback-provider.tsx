@@ -39,10 +39,9 @@ export function PlaybackProvider({ children }: PropsWithChildren) {
 
     return combineCleanups(
       playback.subscribeToPosition(updateLevel),
-      realtime.on('message:deleted', ({ id }) => playback.removeTrack(id)),
-      realtime.on('membership:changed', ({ conversationId, isMember }) => {
-        if (!isMember) playback.stopConversation(conversationId);
-      }),
+      realtime.on('message:deleted', ({ id, conversationId }) =>
+        playback.removeTrack(id, conversationId),
+      ),
       () => cache.cancelLoads(),
       () => playback.stop(),
     );

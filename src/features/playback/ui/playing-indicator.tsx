@@ -1,8 +1,8 @@
 import LottieView from 'lottie-react-native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsMotionReduced } from '@/shared/lib/reduced-motion';
 import { type ColorName, useTheme } from '@/shared/theme';
 
 import { createPlayingAnimation } from '../lib/playing-animation';
@@ -11,7 +11,7 @@ type PlayingIndicatorProps = { size?: number; color?: ColorName };
 
 export function PlayingIndicator({ size = 20, color = 'text' }: PlayingIndicatorProps) {
   const barColor = useTheme().colors[color];
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const source = useMemo(() => createPlayingAnimation(barColor), [barColor]);
   return (
     <View aria-hidden style={{ width: size, height: size }}>

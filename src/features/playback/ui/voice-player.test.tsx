@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createFakeAudioPlayer } from '@test/fake-audio-services';
 import { renderWithProviders } from '@test/render';
 import { createTestAccount } from '@test/test-account';
@@ -8,6 +9,7 @@ import { MiniPlayer } from './mini-player';
 import { PlaybackProvider } from './playback-provider';
 import { VoicePlayer } from './voice-player';
 
+const Stack = createNativeStackNavigator();
 const location = { conversationId: 'conversation-1', sequence: 7 };
 const buildTrack = (id) => ({
   id,
@@ -32,7 +34,15 @@ async function renderPlayers(trackIds) {
           <VoicePlayer track={buildTrack(id)} showsUnheard />
         </Profiler>
       ))}
-      <MiniPlayer onOpen={onOpen} />
+      <Stack.Navigator>
+        <Stack.Screen name="Tabs" component={MiniPlayer} />
+        <Stack.Screen
+          name="Conversation"
+          listeners={({ route }) => ({ focus: () => onOpen(route.params) })}
+        >
+          {() => null}
+        </Stack.Screen>
+      </Stack.Navigator>
     </PlaybackProvider>
   );
   renderWithProviders(buildTree(trackIds), { account, services: { audioPlayer } });
@@ -70,7 +80,7 @@ test('a message keeps playing when its row is scrolled away', async () => {
 
   showRows(['b']);
 
-  expect(audioPlayer.current.uri).toBe('file:///cache/a.m4a');
+  expect(audioPlayer.current.uri).toBe('file:///cache/conversation-1.a.m4a');
 });
 
 test('the increment accessibility action skips five seconds', async () => {
@@ -97,25 +107,4 @@ test('a message stops when its sender deletes it', async () => {
   act(() => socket.receive('message:deleted', { id: 'a' }));
 
   expect(audioPlayer.current).toBeNull();
-});
-
-test('a message stops when the listener is removed from its conversation', async () => {
-  const { audioPlayer, socket } = await renderPlayers(['a']);
-  const { conversationId } = location;
-
-  act(() => socket.receive('membership:changed', { conversationId, isMember: false }));
-
-  expect(audioPlayer.current).toBeNull();
-  expect(screen.queryByRole('button', { name: 'Show the message from Lucía' })).toBeNull();
-});
-
-test.each([
-  { conversationId: location.conversationId, isMember: true },
-  { conversationId: 'conversation-2', isMember: false },
-])('a message keeps playing after the membership event %j', async (event) => {
-  const { audioPlayer, socket } = await renderPlayers(['a']);
-
-  act(() => socket.receive('membership:changed', event));
-
-  expect(audioPlayer.current).not.toBeNull();
 });

@@ -4,9 +4,10 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { FadeIn, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useAudioLevel } from '@/features/playback';
+import { useIsMotionReduced } from '@/shared/lib/reduced-motion';
 import { createThemedStyles, radii, sizes } from '@/shared/theme';
 import { Icon } from '@/shared/ui';
 
@@ -61,7 +62,7 @@ export function RecordButton({ isRecording, onActivate, ...gestureOptions }: Rec
 function LevelHalo() {
   const styles = useStyles();
   const level = useAudioLevel();
-  const maxGrowth = useReducedMotion() ? 0 : 0.3;
+  const maxGrowth = useIsMotionReduced() ? 0 : 0.3;
   const levelStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1.2 + level.get() * maxGrowth }],
   }));

@@ -1,6 +1,7 @@
 import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+
+import { useIsMotionReduced } from '@/shared/lib/reduced-motion';
 
 import { getItemSequence, type ListItem } from './list-items';
 
@@ -47,7 +48,7 @@ export function useScrollTarget({ listRef, items, visibleItems, target }: Scroll
     target.type === 'latest' ? target : null,
   );
   const hasScrolled = useRef(false);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const isReached = reachedTarget === target;
   const isRevealed = reachedTarget !== null;
 

@@ -37,8 +37,8 @@ export const MessageRow = memo(function MessageRow({
 
   // A deletion that arrives by catch-up has no event that would stop and erase its audio.
   useEffect(() => {
-    if (message.deletedAt) playback.removeTrack(message.id);
-  }, [playback, message.id, message.deletedAt]);
+    if (message.deletedAt) playback.removeTrack(message.id, message.conversationId);
+  }, [playback, message.id, message.conversationId, message.deletedAt]);
 
   if (message.deletedAt) {
     return (

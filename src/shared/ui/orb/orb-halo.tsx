@@ -1,7 +1,8 @@
 import LottieView from 'lottie-react-native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+
+import { useIsMotionReduced } from '@/shared/lib/reduced-motion';
 
 import { createHaloAnimation } from './halo-animation';
 
@@ -12,7 +13,7 @@ type OrbHaloProps = { color: string; size: number };
 
 /** Two breathing discs, centred on a square parent of `size`. */
 export function OrbHalo({ color, size }: OrbHaloProps) {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const source = useMemo(() => createHaloAnimation(color), [color]);
   const offset = -size * HALO_OVERFLOW;
   const haloSize = size - 2 * offset;

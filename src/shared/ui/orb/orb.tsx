@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withDelay,
   withRepeat,
@@ -13,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
+import { useIsMotionReduced } from '@/shared/lib/reduced-motion';
 import { emotionColors, type Emotion } from '@/shared/theme';
 
 import { BREATH_DURATION_MS } from './halo-animation';
@@ -34,7 +34,7 @@ type OrbProps = {
 
 /** The animated character. It is decorative: the caller names the emotion in text. */
 export function Orb({ emotion, size, level, halo = true }: OrbProps) {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const breath = useSharedValue(0);
   const eyeOpenness = useSharedValue(1);
 

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
+import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useIsMotionReduced } from '@/shared/lib/reduced-motion';
 import { Text, type TextProps } from '@/shared/ui';
 
 import { getStageProgress } from '../../lib/reveal';
@@ -19,7 +20,7 @@ type CountUpProps = TextProps & {
 export function CountUp({ value, order, format, style, ...props }: CountUpProps) {
   const { t } = useTranslation('editions');
   const { reveal } = useSlide();
-  const [shownValue, setShownValue] = useState(useReducedMotion() ? value : 0);
+  const [shownValue, setShownValue] = useState(useIsMotionReduced() ? value : 0);
   const formatValue = format ?? ((number: number) => t('number', { value: number }));
 
   useAnimatedReaction(

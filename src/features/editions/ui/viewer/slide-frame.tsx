@@ -3,13 +3,13 @@ import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-na
 import {
   Easing,
   useAnimatedReaction,
-  useReducedMotion,
   useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsMotionReduced } from '@/shared/lib/reduced-motion';
 import { spacing, useTheme } from '@/shared/theme';
 
 import { getPalette } from '../../lib/palette';
@@ -36,7 +36,7 @@ export function SlideFrame({ index, progress, pastel, onStep, children }: SlideF
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const reveal = useSharedValue(isMotionReduced ? 1 : 0);
 
   useAnimatedReaction(
