@@ -39,6 +39,6 @@ async def check_redis(context: Context) -> Literal["ok", "unreachable", "unused"
 @router.get("/ready")
 async def check_readiness(context: CurrentContext) -> ReadinessResponse:
     """503 while PostgreSQL is unreachable. Without Redis, messages are still stored and served."""
-    async with asyncio.timeout(DATABASE_TIMEOUT_SECONDS), context.engine.connect() as connection:
+    async with asyncio.timeout(DATABASE_TIMEOUT_SECONDS), context.engine.begin() as connection:
         await connection.execute(text("SELECT 1"))
     return ReadinessResponse(redis=await check_redis(context))

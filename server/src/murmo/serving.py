@@ -1,6 +1,7 @@
 """Runs the app as the main work of a process."""
 
 import gc
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -12,6 +13,8 @@ from murmo.sockets import MAX_SOCKET_EVENT_BYTES
 REQUEST_DRAIN_SECONDS = 10
 KEEP_ALIVE_SECONDS = 75
 """Longer than a proxy's usual 60 s, so that the proxy never reuses a closing connection."""
+THREAD_SWITCH_SECONDS = 0.0002
+"""While a thread converts audio, the event loop waits this long for the GIL after every I/O."""
 
 
 def freeze_startup_objects() -> None:
@@ -28,6 +31,7 @@ async def finish_startup(_app: FastAPI) -> AsyncIterator[None]:
 
 def serve_app(app: FastAPI, *, host: str, port: int) -> None:
     """Serve until SIGINT or SIGTERM, then finish the running requests and jobs."""
+    sys.setswitchinterval(THREAD_SWITCH_SECONDS)
     app.include_router(APIRouter(lifespan=finish_startup))
     uvicorn.run(
         app,

@@ -39,7 +39,8 @@ async def authenticate_token(context: Context, token: str) -> Caller:
         session_id = UUID(jwt.decode(token, get_token_key(context), [TOKEN_ALGORITHM])["sid"])
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError("The token is invalid.") from error
-    async with context.engine.connect() as connection:
+    # This commits although it only reads: a rollback would discard the prepared statements.
+    async with context.engine.begin() as connection:
         account_id = await connection.scalar(
             select(AccountSession.account_id).where(AccountSession.id == session_id)
         )

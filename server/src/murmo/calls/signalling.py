@@ -16,7 +16,7 @@ from murmo.core.socket_handlers import SocketCaller
 async def relay_signal(
     event: ServerEvent[Any], context: Context, caller: SocketCaller, request: SignalRequest
 ) -> None:
-    async with context.engine.connect() as connection:
+    async with context.engine.begin() as connection:
         result = await connection.execute(
             select(Participant.peer_id, Participant.socket_id)
             .join(Call)

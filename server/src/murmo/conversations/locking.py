@@ -77,7 +77,8 @@ SELECT_MEMBERS = (
 
 
 async def list_members(transaction: Transaction, conversation_id: UUID) -> list[Member]:
-    rows = await transaction.session.execute(SELECT_MEMBERS, {"conversation_id": conversation_id})
+    connection = await transaction.session.connection()
+    rows = await connection.execute(SELECT_MEMBERS, {"conversation_id": conversation_id})
     return [Member(*row) for row in rows]
 
 

@@ -70,6 +70,7 @@ async def insert_members(
         )
         for user_id, slot in zip(user_ids, free_slots, strict=False)
     )
+    await transaction.session.flush()
     conversation.members = await list_members(transaction, conversation.row.id)
     announce_change(transaction, conversation)
 

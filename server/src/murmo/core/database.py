@@ -52,6 +52,8 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         get_sqlalchemy_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # Reusing the newest connection keeps its prepared statements and caches in use.
+        pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         connect_args=CONNECTION_OPTIONS | {"options": "-c timezone=UTC"},
         # Parameters hold message text and email addresses, which must stay out of logs.

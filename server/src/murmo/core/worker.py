@@ -109,7 +109,7 @@ async def retry_stalled_jobs(context: Context) -> None:
     """Requeue the jobs of a killed worker, and those whose status update was lost."""
     manager = context.job_queue.job_manager
     orphaned_jobs = await manager.get_stalled_jobs(seconds_since_heartbeat=STALLED_WORKER_SECONDS)
-    async with context.engine.connect() as connection:
+    async with context.engine.begin() as connection:
         overdue_ids = await connection.scalars(
             OVERDUE_JOBS_QUERY, {"max_duration": MAX_JOB_DURATION}
         )
@@ -118,7 +118,7 @@ async def retry_stalled_jobs(context: Context) -> None:
 
 
 async def measure_queues(context: Context) -> None:
-    async with context.engine.connect() as connection:
+    async with context.engine.begin() as connection:
         counts: dict[str, int] = dict((await connection.execute(WAITING_JOBS_QUERY)).all())
     for queue in Queue:
         WAITING_JOBS.labels(queue).set(counts.get(queue, 0))
