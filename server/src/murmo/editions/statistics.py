@@ -121,9 +121,12 @@ def get_day_index(week: Week) -> ColumnElement[int]:
 def select_own_emotions(messages: Statement, week: Week) -> Statement:
     day_index = get_day_index(week).label("day_index")
     emotion = func.coalesce(Message.emotion, Emotion.NEUTRAL).label("detected_emotion")
+    # With IS_OWN in the WHERE clause, PostgreSQL may scan all of a sender's messages once for each
+    # of their conversations.
+    own_count = func.count().filter(IS_OWN)
     return (
-        messages.add_columns(day_index, emotion, func.count().label("message_count"))
-        .where(IS_OWN)
+        messages.add_columns(day_index, emotion, own_count.label("message_count"))
         .group_by(Membership.user_id, day_index, emotion)
-        .order_by(day_index, func.count().desc(), emotion)
+        .having(own_count > 0)
+        .order_by(day_index, own_count.desc(), emotion)
     )
